@@ -1,0 +1,3 @@
+export type Unsubscribe = () => void;
+
+export type Listener<T> = (value: T) => void;
