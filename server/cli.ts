@@ -1,0 +1,15 @@
+import { Command } from "commander";
+import { withDatabase } from "./database/with-database";
+import { exitWithError } from "./exit-with-error";
+import { createPublishFirmwareCommand } from "./firmware/publish-command";
+
+const program = new Command("npm run admin --").description("Operator commands. They need DATABASE_URL.");
+
+program
+  .command("migrate")
+  .description("apply pending migrations")
+  .action(() => withDatabase(async () => console.log("The database is up to date.")));
+
+program.addCommand(createPublishFirmwareCommand());
+
+program.parseAsync().catch(exitWithError);

@@ -1,0 +1,16 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** Shorter than the app's 10 s timeout, so that the app receives the 503. */
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+export function connectDatabase(connectionString: string): Database {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // An unhandled "error" event would end the process. The affected query rejects, and the pool reconnects.
+  const ignoreError = (): void => {};
+  pool.on("error", ignoreError);
+  pool.on("connect", (client) => client.on("error", ignoreError));
+  return drizzle(pool);
+}

@@ -1,0 +1,16 @@
+import { readDatabaseUrl } from "../config";
+import type { Repositories } from "../repositories";
+import { connectDatabase } from "./connection";
+import { migrateDatabase } from "./migrate";
+import { createPostgresRepositories } from "./postgres-repositories";
+
+/** Migrates the database at DATABASE_URL, runs an operator command on it, and disconnects. */
+export async function withDatabase(runCommand: (repositories: Repositories) => Promise<void>): Promise<void> {
+  const database = connectDatabase(readDatabaseUrl(process.env));
+  try {
+    await migrateDatabase(database);
+    await runCommand(createPostgresRepositories(database));
+  } finally {
+    await database.$client.end();
+  }
+}

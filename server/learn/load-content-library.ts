@@ -1,0 +1,5 @@
+import type { ContentLibrary } from "./content-library";
+
+export function loadContentLibrary(): ContentLibrary {
+  return {};
+}

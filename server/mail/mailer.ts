@@ -1,0 +1,11 @@
+export interface Mail {
+  to: string;
+  replyTo?: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Resolves once the SMTP server has accepted the mail. */
+  send(mail: Mail): Promise<void>;
+}

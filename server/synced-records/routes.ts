@@ -1,0 +1,97 @@
+import { idParamsSchema, timestampSchema } from "@leeway/contract/fields";
+import type { SyncedCollectionDefinition, SyncedRecord } from "@leeway/contract/sync";
+import * as z from "zod";
+import { describeOwnerAccess } from "../auth/owner-access";
+import type { ApiDependencies } from "../dependencies";
+import { ApiError } from "../http/api-error";
+import {
+  createRouter,
+  describeJsonBody,
+  describeJsonResponse,
+  ERROR_RESPONSES,
+  type Router,
+} from "../http/router";
+import { decideWrite } from "./write-rules";
+
+const WRITE_RESPONSES = {
+  204: { description: "Stored, or superseded by a later write" },
+  ...ERROR_RESPONSES,
+};
+
+export function createSyncedRecordRoutes(
+  { repositories: { syncedRecords, sessions } }: ApiDependencies,
+  definition: SyncedCollectionDefinition<SyncedRecord>,
+): Router {
+  const router = createRouter();
+  const ownerAccess = describeOwnerAccess(sessions);
+  const { name: collection, schema } = definition;
+
+  router.openapi(
+    {
+      ...ownerAccess,
+      method: "get",
+      path: `/${collection}`,
+      summary: `List the ${collection}`,
+      responses: {
+        200: describeJsonResponse(schema.array(), "All records, in no particular order, with an ETag"),
+        304: { description: "Unchanged since the ETag in If-None-Match" },
+        ...ERROR_RESPONSES,
+      },
+    },
+    async (context) => {
+      const key = { userId: context.var.userId, collection };
+      // The revision is read first: after a concurrent write the ETag is then outdated, never the list.
+      const etag = `W/"${(await syncedRecords.findRevision(key)) ?? "empty"}"`;
+      const headers = { etag, "content-type": "application/json", "cache-control": "no-store" };
+      if (context.req.header("if-none-match") === etag) return new Response(null, { status: 304, headers });
+      return new Response(`[${(await syncedRecords.listJson(key)).join(",")}]`, { headers });
+    },
+  );
+
+  router.openapi(
+    {
+      ...ownerAccess,
+      method: "put",
+      path: `/${collection}/{id}`,
+      summary: "Create or replace a record; the later updatedAt wins",
+      request: { params: idParamsSchema, body: describeJsonBody(schema) },
+      responses: WRITE_RESPONSES,
+    },
+    async (context) => {
+      const { userId } = context.var;
+      const record = context.req.valid("json");
+      if (record.id !== context.req.param("id")) {
+        throw new ApiError(400, "invalid_input", "The id in the body differs from the id in the path.");
+      }
+      await syncedRecords.write({ userId, collection }, record.id, (writeContext) =>
+        decideWrite(definition, writeContext, {
+          userId,
+          json: JSON.stringify(record),
+          updatedAt: record.updatedAt,
+        }),
+      );
+      return context.body(null, 204);
+    },
+  );
+
+  router.openapi(
+    {
+      ...ownerAccess,
+      method: "delete",
+      path: `/${collection}/{id}`,
+      summary: "Delete a record, unless it changed after updatedAt",
+      request: { params: idParamsSchema, query: z.object({ updatedAt: timestampSchema.optional() }) },
+      responses: WRITE_RESPONSES,
+    },
+    async (context) => {
+      const { userId } = context.var;
+      const { updatedAt } = context.req.valid("query");
+      await syncedRecords.write({ userId, collection }, context.req.valid("param").id, (writeContext) =>
+        decideWrite(definition, writeContext, { userId, json: null, updatedAt }),
+      );
+      return context.body(null, 204);
+    },
+  );
+
+  return router;
+}
