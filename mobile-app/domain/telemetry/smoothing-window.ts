@@ -1,0 +1,57 @@
+const WINDOW_DURATION_S = 60;
+
+/** The frames of one second of receive time, so that a burst of frames takes no extra memory. */
+interface Bucket {
+  timeS: number;
+  frameCount: number;
+  powerSumKW: number;
+  speedCount: number;
+  speedSumKmh: number;
+}
+
+export type SmoothingWindow = readonly Bucket[];
+
+export interface WindowMeans {
+  powerKW: number;
+  /** Null when no frame in the window had a speed. */
+  speedKmh: number | null;
+}
+
+function addBuckets(first: Bucket, second: Bucket): Bucket {
+  return {
+    timeS: second.timeS,
+    frameCount: first.frameCount + second.frameCount,
+    powerSumKW: first.powerSumKW + second.powerSumKW,
+    speedCount: first.speedCount + second.speedCount,
+    speedSumKmh: first.speedSumKmh + second.speedSumKmh,
+  };
+}
+
+/** Adds one frame and drops those outside the last 60 s, including future ones after a clock change. */
+export function addToWindow(
+  window: SmoothingWindow,
+  { powerKW, speedKmh }: WindowMeans,
+  nowMs: number,
+): SmoothingWindow {
+  const timeS = Math.floor(nowMs / 1000);
+  const added = {
+    timeS,
+    frameCount: 1,
+    powerSumKW: powerKW,
+    speedCount: speedKmh === null ? 0 : 1,
+    speedSumKmh: speedKmh ?? 0,
+  };
+  const buckets = window.filter((bucket) => bucket.timeS < timeS && bucket.timeS > timeS - WINDOW_DURATION_S);
+  const latest = window.at(-1);
+  buckets.push(latest?.timeS === timeS ? addBuckets(latest, added) : added);
+  return buckets;
+}
+
+/** `window` must hold at least one frame. */
+export function getWindowMeans(window: SmoothingWindow): WindowMeans {
+  const total = window.reduce(addBuckets);
+  return {
+    powerKW: total.powerSumKW / total.frameCount,
+    speedKmh: total.speedCount > 0 ? total.speedSumKmh / total.speedCount : null,
+  };
+}
