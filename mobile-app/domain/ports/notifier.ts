@@ -1,0 +1,14 @@
+import type { PermissionStatus } from "@/domain/ports/permission";
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  getPermission(): Promise<PermissionStatus>;
+  /** Android lists `channelName` in the app's notification settings. */
+  requestPermission(channelName: string): Promise<PermissionStatus>;
+  /** Shows a local notification with sound and vibration at once. Does nothing without the permission. */
+  notify(notification: NotificationText): Promise<void>;
+}
