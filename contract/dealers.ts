@@ -13,3 +13,6 @@ export type Dealer = z.infer<typeof dealerSchema>;
 
 export const nearbyDealerSchema = dealerSchema.extend({ distanceKm: z.number() });
 export type NearbyDealer = z.infer<typeof nearbyDealerSchema>;
+
+/** `GET /dealers` returns this many at most, however far away they are. */
+export const MAX_NEARBY_DEALERS = 25;
