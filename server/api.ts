@@ -17,6 +17,7 @@ import { createErrorHandler } from "./http/error-handler";
 import { createRequestLog } from "./http/request-log";
 import { createRouter, type Router } from "./http/router";
 import { createContentRoutes } from "./learn/routes";
+import { createAssociationRoutes } from "./passkeys/association-routes";
 import { createPasskeyRoutes } from "./passkeys/routes";
 import { createPlaceRoutes } from "./places/routes";
 import { createPoiRoutes } from "./pois/routes";
@@ -28,6 +29,7 @@ const ROUTE_FACTORIES = [
   createHealthRoutes,
   createAuthRoutes,
   createPasskeyRoutes,
+  createAssociationRoutes,
   createAccountRoutes,
   createProductRoutes,
   createDealerRoutes,

@@ -10,7 +10,7 @@ import {
   ERROR_RESPONSES,
   type Router,
 } from "../http/router";
-import { serializeUser } from "./users";
+import { requireUser, serializeUser } from "./users";
 
 export function createAccountRoutes({ repositories }: ApiDependencies): Router {
   const router = createRouter();
@@ -20,8 +20,7 @@ export function createAccountRoutes({ repositories }: ApiDependencies): Router {
   router.openapi(
     { ...route, method: "get", summary: "Read the account", responses: userResponses },
     async (context) => {
-      const user = await repositories.users.find(context.var.userId);
-      if (!user) throw createSessionEndedError();
+      const user = await requireUser(repositories.users, context.var.userId);
       return context.json(serializeUser(user), 200);
     },
   );

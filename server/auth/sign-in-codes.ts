@@ -2,8 +2,8 @@ import { randomInt } from "node:crypto";
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@leeway/contract/auth";
 import type { ApiDependencies } from "../dependencies";
 import { ApiError } from "../http/api-error";
-import type { Mail } from "../mail/mailer";
-import { sendMail } from "../mail/send-mail";
+import { type Mail, RecipientRejectedError } from "../mail/mailer";
+import { sendLimitedMail } from "../mail/send-mail";
 import { computeSha256 } from "../sha256";
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -28,13 +28,12 @@ export async function sendSignInCode(
   { repositories, rateLimiters, mailer }: ApiDependencies,
   email: string,
 ): Promise<void> {
-  await rateLimiters.codesPerAddress.consume(email);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
   try {
-    await sendMail(mailer, buildCodeMail(email, code));
+    await sendLimitedMail(mailer, buildCodeMail(email, code), rateLimiters.codesPerAddress, email);
   } catch (error) {
-    await rateLimiters.codesPerAddress.refund(email);
-    throw error;
+    if (!(error instanceof ApiError && error.cause instanceof RecipientRejectedError)) throw error;
+    throw new ApiError(400, "address_rejected", "We cannot send e-mail to this address. Check its spelling.");
   }
   // Saved after sending, so that a failed mail leaves the previous code valid.
   const expiresAt = new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000).toISOString();

@@ -9,3 +9,6 @@ export interface Mailer {
   /** Resolves once the SMTP server has accepted the mail. */
   send(mail: Mail): Promise<void>;
 }
+
+/** The SMTP server permanently refuses the recipient, so a retry cannot succeed. */
+export class RecipientRejectedError extends Error {}
