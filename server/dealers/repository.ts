@@ -1,1 +1,11 @@
-export type DealerRepository = object;
+import type { Dealer } from "@leeway/contract/dealers";
+import type { Coordinate } from "@leeway/contract/fields";
+import type { BoundingBox } from "../geo/bounding-box";
+import type { ImportTarget } from "../imports/import-target";
+
+export interface DealerRepository extends ImportTarget<Dealer> {
+  /** Nearest first. */
+  listNearest(origin: Coordinate, limit: number): Promise<Dealer[]>;
+  /** Nearest to the centre first. `box` must not cross the 180° meridian. */
+  listInBox(box: BoundingBox, limit: number): Promise<Dealer[]>;
+}

@@ -1,5 +1,13 @@
+import type { Dealer } from "@leeway/contract/dealers";
 import type { DealerRepository } from "@leeway/server/dealers/repository";
+import { sortByDistance } from "@leeway/server/geo/sphere";
+import { createImportedTable } from "./imported-table";
 
 export function createMemoryDealerRepository(): DealerRepository {
-  return {};
+  const { importBatches, listAll, listInBox } = createImportedTable<Dealer>();
+  return {
+    importBatches,
+    listInBox,
+    listNearest: async (origin, limit) => sortByDistance(listAll(), origin).slice(0, limit),
+  };
 }
