@@ -3,6 +3,7 @@ import type { NotificationText } from "@/domain/ports/notifier";
 import type { PermissionStatus } from "@/domain/ports/permission";
 import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
 
+/** `positions` is empty when the phone reports a failed fix. */
 export type BackgroundPositionHandler = (positions: Position[]) => Promise<void>;
 
 export interface LocationService {

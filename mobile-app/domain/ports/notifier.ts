@@ -7,7 +7,7 @@ export interface NotificationText {
 
 export interface Notifier {
   getPermission(): Promise<PermissionStatus>;
-  /** Android lists `channelName` in the app's notification settings. */
+  /** Call also when already granted: it creates the Android channel, which the settings list as `channelName`. */
   requestPermission(channelName: string): Promise<PermissionStatus>;
   /** Shows a local notification with sound and vibration at once. Does nothing without the permission. */
   notify(notification: NotificationText): Promise<void>;
