@@ -47,3 +47,5 @@ export function waitForFailureReason(operation: Promise<unknown>, durationMs = 2
     durationMs,
   );
 }
+
+export const encodeText = (text: string) => new TextEncoder().encode(text);
