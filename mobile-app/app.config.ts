@@ -29,6 +29,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "com.sec.android.provider.badge.permission.WRITE",
   "com.sonyericsson.home.permission.BROADCAST_BADGE",
   "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "com.vivo.notification.permission.BADGE_ICON",
   "me.everything.badger.permission.BADGE_COUNT_READ",
   "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
