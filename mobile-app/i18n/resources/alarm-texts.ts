@@ -13,7 +13,7 @@ export const alarmTexts = {
   B12: {
     title: "Battery is low",
     hint: "slow down and head in",
-    explanation: "The battery is down to 15 % or less. Slowing down makes what is left go much further.",
+    explanation: "The battery is down to 15% or less. Slowing down makes what is left go much further.",
     actions: [
       "Slow to a walking pace",
       "Head for the nearest safe landing",
@@ -23,7 +23,7 @@ export const alarmTexts = {
   B13: {
     title: "Battery is almost empty",
     hint: "land at the nearest shore",
-    explanation: "The battery is down to 5 % or less. The outboard has limited its power and will stop soon.",
+    explanation: "The battery is down to 5% or less. The outboard has limited its power and will stop soon.",
     actions: [
       "Steer slowly for the nearest safe shore",
       "Get the paddle and anchor ready",
@@ -222,7 +222,7 @@ export const alarmTexts = {
     title: "Charging is paused",
     hint: "battery is too cold or too hot",
     explanation:
-      "The battery only charges between 0 °C and 45 °C. Charging carries on by itself once it is back in that range.",
+      "The battery only charges between 0°C and 45°C. Charging carries on by itself once it is back in that range.",
     actions: [
       "Move the battery somewhere mild and dry",
       "Never warm it with a heater",
