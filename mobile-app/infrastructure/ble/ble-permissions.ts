@@ -1,3 +1,4 @@
+// biome-ignore lint/correctness/useReactNativePlatformComponents: PermissionsAndroid is used only when Platform.OS is android.
 import { type Permission, PermissionsAndroid, Platform } from "react-native";
 
 // Android's adapter state never reports a missing permission. iOS asks when the manager is constructed.

@@ -1,3 +1,4 @@
+// biome-ignore lint/correctness/useReactNativePlatformComponents: PermissionsAndroid is mocked on both presets.
 import { type Permission, PermissionsAndroid, Platform } from "react-native";
 import { BleManager, State } from "react-native-ble-plx";
 import { BLE_ID, createFixture, flushPromises, resetMocks } from "./client-fixture";

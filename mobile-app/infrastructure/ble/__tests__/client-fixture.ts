@@ -1,3 +1,4 @@
+// biome-ignore lint/correctness/useReactNativePlatformComponents: PermissionsAndroid is mocked on both presets.
 import { PermissionsAndroid } from "react-native";
 import { BleError, BleManager, State } from "react-native-ble-plx";
 import { createEmitter } from "@/domain/emitter";
