@@ -2,6 +2,7 @@ import { OUTBOARD_MODELS } from "@leeway/contract/catalog";
 import { CONTENT_IMAGE_SIZE } from "@leeway/contract/content";
 import { SERVICE_INTERVALS } from "@leeway/contract/service-schedule";
 import { describe, expect, it } from "vitest";
+import { THEMES } from "@/design-system/theme/themes";
 import { ALARM_DEFINITIONS } from "@/domain/alarms/alarm-definitions";
 import { alarmTexts } from "@/i18n/resources/alarm-texts";
 import { loadContentLibrary } from "../load-content-library";
@@ -9,10 +10,12 @@ import { findMarkdownReferences } from "../markdown-references";
 
 const { items, images } = loadContentLibrary();
 
-/** The Markdown from the heading with `anchor` to the next heading. */
+/** The Markdown from the heading with `anchor` to the next heading, without the padding of table cells. */
 function findSection({ articleId, anchor }: { articleId: string; anchor: string }) {
   const sections = items.find((item) => item.id === articleId)?.bodyMarkdown.split(/^(?=#+ )/m);
-  return sections?.find((section) => findMarkdownReferences(section).headings[0]?.anchor === anchor);
+  return sections
+    ?.find((section) => findMarkdownReferences(section).headings[0]?.anchor === anchor)
+    ?.replace(/ +/g, " ");
 }
 
 function formatRow(...cells: string[]) {
@@ -77,6 +80,18 @@ describe.each(OUTBOARD_MODELS)("$model", (outboard) => {
 describe("images", () => {
   it("are all used by an article", () => {
     expect(new Set(items.flatMap((item) => item.images))).toEqual(new Set(images.keys()));
+  });
+
+  it("use only day theme colours, which the app replaces in the other themes", () => {
+    const dayColors = Object.values(THEMES.day).flatMap((color) =>
+      typeof color === "string" ? [color] : [color.fill, color.accent],
+    );
+
+    const usedColors = [...images.values()].flatMap((svg) =>
+      [...svg.matchAll(/(?:fill|stroke)="(?!none)(.*?)"/g)].map(([, color]) => color),
+    );
+
+    expect(dayColors).toEqual(expect.arrayContaining([...new Set(usedColors)]));
   });
 
   it("have the size that the app reserves for them", () => {
