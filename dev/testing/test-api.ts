@@ -58,6 +58,7 @@ export function createTestApi(dependencies: MemoryDependencies) {
 }
 
 export type TestApi = ReturnType<typeof createTestApi>;
+export type TestOwner = Awaited<ReturnType<TestApi["signIn"]>>;
 
 export function createPostgresTestApi(database: Database, environment?: Record<string, string>) {
   return createTestApi({
