@@ -1,8 +1,9 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import simplify from "simplify-js";
 import { getAngleDifferenceDeg } from "../geo/geodesy";
+import { KM_PER_DEGREE } from "./local-distance";
 
-const METERS_PER_DEGREE = 111_195;
+const METERS_PER_DEGREE = KM_PER_DEGREE * 1000;
 const INITIAL_TOLERANCE_M = 1;
 /** Douglas-Peucker is recursive and quadratic on a zigzag; chunks bound its depth and time. */
 const CHUNK_POINT_COUNT = 128;
