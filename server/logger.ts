@@ -12,7 +12,10 @@ export function getRootCause(error: unknown): Error & { code?: unknown } {
   return error.cause === undefined ? error : getRootCause(error.cause);
 }
 
+/** An SMTP server's reply can quote the recipient, or the subject with its code. */
+const ADDRESS_OR_CODE = /[\w.+'-]{1,254}@[\w.-]+|\b\d{6}\b/g;
+
 export function describeError(error: unknown): object {
   const { name, code, stack } = getRootCause(error);
-  return { name, code, stack };
+  return { name, code, stack: stack?.replace(ADDRESS_OR_CODE, "[redacted]") };
 }

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { signInCodes } from "../auth/tables";
 import type { Database } from "../database/connection";
+import { runTransaction } from "../database/transaction";
 import type { UserRepository } from "./repository";
 import { users } from "./tables";
 
@@ -20,7 +21,7 @@ export function createPostgresUserRepository(database: Database): UserRepository
       return stored;
     },
     update: (id, change) =>
-      database.transaction(async (transaction) => {
+      runTransaction(database, async (transaction) => {
         const [user] = await transaction.select().from(users).where(eq(users.id, id)).for("no key update");
         if (!user) return undefined;
         const changedUser = change(user);
@@ -28,7 +29,7 @@ export function createPostgresUserRepository(database: Database): UserRepository
         return changedUser;
       }),
     delete: (id) =>
-      database.transaction(async (transaction) => {
+      runTransaction(database, async (transaction) => {
         // Every table with a user_id cascades from this row.
         const [user] = await transaction.delete(users).where(eq(users.id, id)).returning();
         if (user) await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));

@@ -52,5 +52,8 @@ export function createPostgresSessionRepository(database: Database): SessionRepo
     async delete(tokenHash) {
       await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
     },
+    async deleteUnusedSince(timestamp) {
+      await database.delete(sessions).where(lt(sessions.lastUsedAt, timestamp));
+    },
   };
 }

@@ -26,4 +26,5 @@ export interface SessionRepository {
   find(tokenHash: string): Promise<StoredSession | undefined>;
   setLastUsedAt(tokenHash: string, lastUsedAt: string): Promise<void>;
   delete(tokenHash: string): Promise<void>;
+  deleteUnusedSince(timestamp: string): Promise<void>;
 }

@@ -9,7 +9,7 @@ import type { SessionRepository, StoredSession } from "./repository";
 const DAY_MS = 86_400_000;
 
 /** A year, because boats are laid up for the winter. */
-const MAX_IDLE_MS = 365 * DAY_MS;
+export const MAX_IDLE_MS = 365 * DAY_MS;
 
 export async function startSession(sessions: SessionRepository, user: StoredUser): Promise<Session> {
   const token = randomBytes(32).toString("base64url");

@@ -38,7 +38,6 @@ export async function sendSignInCode(
   // Saved after sending, so that a failed mail leaves the previous code valid.
   const expiresAt = new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000).toISOString();
   await repositories.signInCodes.save({ email, codeHash: hashCode(email, code), attemptCount: 0, expiresAt });
-  await repositories.signInCodes.deleteExpired(new Date().toISOString());
 }
 
 /** Consumes the code, or throws a 400 or 429 error. */

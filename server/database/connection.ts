@@ -6,8 +6,13 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** Shorter than the app's 10 s timeout, so that the app receives the 503. */
 const CONNECTION_TIMEOUT_MS = 5_000;
 
-export function connectDatabase(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+/** Without `queryTimeoutMs` a query can take any time, as migrations and imports do. */
+export function connectDatabase(connectionString: string, queryTimeoutMs?: number): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+  });
   // An unhandled "error" event would end the process. The affected query rejects, and the pool reconnects.
   const ignoreError = (): void => {};
   pool.on("error", ignoreError);

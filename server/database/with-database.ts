@@ -4,7 +4,7 @@ import { connectDatabase } from "./connection";
 import { migrateDatabase } from "./migrate";
 import { createPostgresRepositories } from "./postgres-repositories";
 
-/** Migrates the database at DATABASE_URL, runs an operator command on it, and disconnects. */
+/** Migrates the database at DATABASE_URL, runs `runCommand` on it, and disconnects. */
 export async function withDatabase(runCommand: (repositories: Repositories) => Promise<void>): Promise<void> {
   const database = connectDatabase(readDatabaseUrl(process.env));
   try {

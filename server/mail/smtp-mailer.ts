@@ -1,9 +1,18 @@
 import { createTransport } from "nodemailer";
+import * as z from "zod";
 import type { Config } from "../config";
-import type { Mailer } from "./mailer";
+import { type Mailer, RecipientRejectedError } from "./mailer";
 
 /** Shorter than the app's 10 s timeout, so that the app receives the 503. */
 const SMTP_TIMEOUT_MS = 7_000;
+
+/** A permanent refusal of the mailbox or its domain. Status 5.7.x is a policy, such as "relay denied". */
+const ADDRESS_REJECTION_REPLY = /^(501|55[0136])[ -](?!5\.7\.)/;
+
+const recipientRejectionSchema = z.object({
+  command: z.literal("RCPT TO"),
+  response: z.string().regex(ADDRESS_REJECTION_REPLY),
+});
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer {
   const transport = createTransport({
@@ -14,7 +23,12 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ from: MAIL_FROM, ...mail });
+      try {
+        await transport.sendMail({ from: MAIL_FROM, ...mail });
+      } catch (cause) {
+        if (!recipientRejectionSchema.safeParse(cause).success) throw cause;
+        throw new RecipientRejectedError("the SMTP server rejected mail.to", { cause });
+      }
     },
   };
 }

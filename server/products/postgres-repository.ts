@@ -1,5 +1,6 @@
 import { and, eq, not } from "drizzle-orm";
 import type { Database } from "../database/connection";
+import { runTransaction } from "../database/transaction";
 import type { ProductRepository } from "./repository";
 import { products } from "./tables";
 
@@ -20,7 +21,7 @@ export function createPostgresProductRepository(database: Database): ProductRepo
       return rowCount === 1;
     },
     update: (userId, id, change) =>
-      database.transaction(async (transaction) => {
+      runTransaction(database, async (transaction) => {
         const condition = and(eq(products.id, id), eq(products.userId, userId));
         const [product] = await transaction.select().from(products).where(condition).for("update");
         if (!product) return undefined;

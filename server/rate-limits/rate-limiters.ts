@@ -40,8 +40,11 @@ export function createRateLimiters(
     const counter = createCounter({ keyPrefix, points, duration });
     return {
       async consume(key) {
-        const { consumedPoints, msBeforeNext } = await counter.penalty(computeSha256(key));
+        const keyHash = computeSha256(key);
+        const { consumedPoints, msBeforeNext } = await counter.penalty(keyHash);
         if (consumedPoints <= points) return;
+        // A refused use does not count; otherwise it would outlast the refunds of the uses in progress.
+        await counter.reward(keyHash);
         throw new ApiError(429, "rate_limited", `${reason} Try again in ${describeDelay(msBeforeNext)}.`);
       },
       async refund(key) {

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { and, eq, isNotNull, sql } from "drizzle-orm";
+import { users } from "../account/tables";
 import type { Database } from "../database/connection";
+import { runTransaction } from "../database/transaction";
 import type { SyncedRecordRepository } from "./repository";
 import { syncedRecords as records, collectionRevisions as revisions } from "./tables";
 
@@ -38,7 +40,9 @@ export function createPostgresSyncedRecordRepository(database: Database): Synced
       return rows.map((row) => row.json);
     },
     write: ({ userId, collection }, id, decide) =>
-      database.transaction(async (transaction) => {
+      runTransaction(database, async (transaction) => {
+        // Account deletion locks the user before the revision; the opposite order would deadlock.
+        await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("key share");
         // The row lock of this upsert serializes the writes to the collection.
         await transaction
           .insert(revisions)

@@ -32,5 +32,9 @@ export function createMemorySessionRepository(userTable: UserTable): SessionRepo
       if (session) sessions.set(tokenHash, { ...session, lastUsedAt });
     },
     delete: async (tokenHash) => void sessions.delete(tokenHash),
+    async deleteUnusedSince(timestamp) {
+      for (const [tokenHash, { lastUsedAt }] of sessions)
+        if (lastUsedAt < timestamp) sessions.delete(tokenHash);
+    },
   };
 }

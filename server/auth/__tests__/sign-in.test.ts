@@ -76,6 +76,14 @@ describeApi("sign-in by code", (api) => {
     expect((await postCodeRequest()).status).toBe(204);
   });
 
+  it("does not count requests that were refused while failing mails were in progress", async () => {
+    api.mailer.isFailing = true;
+    await Promise.all(Array.from({ length: 15 }, postCodeRequest));
+    api.mailer.isFailing = false;
+
+    expect((await postCodeRequest()).status).toBe(204);
+  });
+
   it("stores the code hashed", async () => {
     const code = await api.requestCode(EMAIL);
 

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, expect, it } from "vitest";
-import { describeApi } from "../../../dev/testing/test-api";
+import { describeApi, type TestOwner } from "../../../dev/testing/test-api";
 
 const MESSAGE = { topic: "warranty", message: "Is the propeller covered?" };
 
 describeApi("contact", (api) => {
-  let owner;
+  let owner: TestOwner;
   const postMessage = (overrides = {}) => owner.request("POST", "/contact", { ...MESSAGE, ...overrides });
   const getSupportMails = () => api.mailer.sentMails.filter(({ to }) => to === api.config.SUPPORT_EMAIL);
 

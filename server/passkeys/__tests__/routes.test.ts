@@ -6,8 +6,11 @@ import {
   answerSignInChallenge,
   registerPasskey,
 } from "../../../dev/testing/passkeys";
-import { createSoftwareAuthenticator } from "../../../dev/testing/software-authenticator";
-import { describeApi } from "../../../dev/testing/test-api";
+import {
+  createSoftwareAuthenticator,
+  type SoftwareAuthenticator,
+} from "../../../dev/testing/software-authenticator";
+import { describeApi, type TestOwner } from "../../../dev/testing/test-api";
 
 const ENVIRONMENT = {
   WEB_ORIGINS: "http://localhost:8081",
@@ -19,7 +22,7 @@ const ANDROID_ORIGIN = `android:apk-key-hash:${"_".repeat(42)}8`;
 afterEach(() => vi.useRealTimers());
 
 describeApi("passkey registration", (api) => {
-  let owner;
+  let owner: TestOwner;
   beforeEach(async () => {
     owner = await api.signIn();
   });
@@ -88,9 +91,9 @@ describeApi("passkey registration", (api) => {
 describeApi(
   "passkey sign-in",
   (api) => {
-    let owner;
-    let authenticator;
-    let passkey;
+    let owner: TestOwner;
+    let authenticator: SoftwareAuthenticator;
+    let passkeyId: string;
     const postCredential = (credential) =>
       api.request("POST", "/auth/passkeys/sign-in", { body: { credential } });
     const signInWithPasskey = async () => postCredential(await answerSignInChallenge(api, authenticator));
@@ -98,7 +101,7 @@ describeApi(
     beforeEach(async () => {
       owner = await api.signIn();
       authenticator = createSoftwareAuthenticator();
-      passkey = (await registerPasskey(owner, authenticator)).body;
+      passkeyId = (await registerPasskey(owner, authenticator)).body.id;
     });
 
     it.each(["http://localhost:3000", "https://localhost", "http://localhost:8081", ANDROID_ORIGIN])(
@@ -183,7 +186,7 @@ describeApi(
     });
 
     it("refuses a removed passkey", async () => {
-      await owner.request("DELETE", `/auth/passkeys/${passkey.id}`);
+      await owner.request("DELETE", `/auth/passkeys/${passkeyId}`);
 
       expect(await signInWithPasskey()).toMatchObject({ status: 400, body: { code: "unknown_passkey" } });
     });
