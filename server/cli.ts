@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { withDatabase } from "./database/with-database";
 import { exitWithError } from "./exit-with-error";
 import { createPublishFirmwareCommand } from "./firmware/publish-command";
+import { createImportCommands } from "./imports/import-commands";
 
 const program = new Command("npm run admin --").description("Operator commands. They need DATABASE_URL.");
 
@@ -10,6 +11,7 @@ program
   .description("apply pending migrations")
   .action(() => withDatabase(async () => console.log("The database is up to date.")));
 
+for (const command of createImportCommands()) program.addCommand(command);
 program.addCommand(createPublishFirmwareCommand());
 
 program.parseAsync().catch(exitWithError);
