@@ -1,5 +1,4 @@
-import { clearInterval, setInterval, setTimeout } from "node:timers";
-import { serve } from "@hono/node-server";
+import { setTimeout as delay } from "node:timers/promises";
 import { pino } from "pino";
 import { createApi } from "./api";
 import { readConfig } from "./config";
@@ -7,6 +6,7 @@ import { connectDatabase } from "./database/connection";
 import { createPostgresRepositories } from "./database/postgres-repositories";
 import { withDatabase } from "./database/with-database";
 import { exitWithError } from "./exit-with-error";
+import { startHttpServer } from "./http/http-server";
 import { loadContentLibrary } from "./learn/load-content-library";
 import { describeError } from "./logger";
 import { createSmtpMailer } from "./mail/smtp-mailer";
@@ -34,10 +34,7 @@ async function startServer(): Promise<void> {
     logger,
     config,
   });
-  const server = serve({ fetch: api.fetch, port: config.PORT, hostname: config.BIND_ADDRESS }, ({ port }) =>
-    logger.info({ port }, "listening"),
-  );
-  server.once("error", exitWithError);
+  const { server, port } = await startHttpServer(api, config);
 
   const purgeTimer = setInterval(() => {
     purgeExpiredRows(repositories).catch((error) =>
@@ -46,13 +43,15 @@ async function startServer(): Promise<void> {
   }, PURGE_INTERVAL_MS);
 
   function shutDown(signal: string): void {
+    if (!server.listening) return;
     clearInterval(purgeTimer);
     logger.info({ signal }, "finishing open requests");
     server.close(() => database.$client.end());
-    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+    delay(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false }).then(() => process.exit(1));
   }
-  process.once("SIGTERM", shutDown);
-  process.once("SIGINT", shutDown);
+  process.on("SIGTERM", shutDown);
+  process.on("SIGINT", shutDown);
+  logger.info({ port }, "listening");
 }
 
 startServer().catch(exitWithError);

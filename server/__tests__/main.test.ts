@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { request as createRequest } from "node:http";
+import { Agent, request as createRequest } from "node:http";
 import { expect, it } from "vitest";
 import { findLatestCode } from "../../dev/fake-api/memory-mailer";
 import { LOOPBACK_ADDRESS, startTcpServer } from "../../dev/testing/loopback-server";
@@ -39,17 +39,21 @@ it("shares limits between two processes", async () => {
   expect(responses.map(({ status }) => status).sort()).toEqual([204, 204, 204, 204, 204, 429]);
 });
 
-it("finishes an open request before it exits on SIGTERM", async () => {
+it("finishes an open request on SIGTERM, closes its connection and exits", async () => {
   const server = await startServer(getEnvironment());
   const headers = { "content-type": "application/json", expect: "100-continue" };
-  const request = createRequest(`${server.url}/auth/code`, { method: "POST", headers, agent: false });
+  const request = createRequest(`${server.url}/auth/code`, {
+    method: "POST",
+    headers,
+    agent: new Agent({ keepAlive: true }),
+  });
   await once(request, "continue");
 
   server.child.kill("SIGTERM");
   await server.waitForLogLine("finishing open requests");
   const [response] = await once(request.end(JSON.stringify({ email: "late@example.com" })), "response");
 
-  expect(response.resume().statusCode).toBe(204);
+  expect(response.resume()).toMatchObject({ statusCode: 204, headers: { connection: "close" } });
   expect(await server.exitCode).toBe(0);
 });
 
