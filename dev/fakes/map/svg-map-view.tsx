@@ -3,15 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import type { Point, Size } from "@/domain/map/viewport";
 import type { MapViewProps } from "@/domain/ports/map-view";
-import {
-  OWN_POSITION_SIZE,
-  OWN_POSITION_Z_INDEX,
-  OwnPositionView,
-} from "@/infrastructure/map/own-position-view";
+import { Z_INDEXES } from "@/infrastructure/map/marker-view";
+import { OWN_POSITION_SIZE, OwnPositionView } from "@/infrastructure/map/own-position-view";
 import { getRingLabelCoordinate, RING_LABEL_SIZE, RingLabelView } from "@/infrastructure/map/ring-label-view";
-import { LakeLayer } from "./lake-layer";
+import { LakeOutline } from "./lake-outline";
 import { getCenteredStyle, SvgMarker } from "./svg-marker";
 import { SvgLine, SvgRing } from "./svg-overlays";
+import { TownLabels } from "./town-labels";
 import { usePointerGesture } from "./use-pointer-gesture";
 import { useSvgCamera } from "./use-svg-camera";
 
@@ -62,8 +60,9 @@ export function SvgMapView(props: MapViewProps): ReactElement {
     >
       <View {...gestureProps} style={StyleSheet.absoluteFill}>
         <Svg width={size.width} height={size.height}>
-          <LakeLayer camera={camera} theme={theme} />
+          <LakeOutline camera={camera} theme={theme} />
           {ring && <SvgRing camera={camera} ring={ring} theme={theme} />}
+          <TownLabels camera={camera} theme={theme} />
           {props.lines?.map((line) => (
             <SvgLine key={line.id} camera={camera} line={line} />
           ))}
@@ -74,6 +73,7 @@ export function SvgMapView(props: MapViewProps): ReactElement {
           style={[
             styles.inert,
             getCenteredStyle(camera.project(getRingLabelCoordinate(ring)), RING_LABEL_SIZE),
+            { zIndex: Z_INDEXES.ringLabel },
           ]}
         >
           <RingLabelView ring={ring} theme={theme} />
@@ -90,7 +90,7 @@ export function SvgMapView(props: MapViewProps): ReactElement {
               width: OWN_POSITION_SIZE,
               height: OWN_POSITION_SIZE,
             }),
-            { zIndex: OWN_POSITION_Z_INDEX },
+            { zIndex: Z_INDEXES.ownPosition },
           ]}
         >
           <OwnPositionView headingDeg={ownPosition.headingDeg} color={ownPosition.color} theme={theme} />

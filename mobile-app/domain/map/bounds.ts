@@ -1,4 +1,5 @@
 import type { Coordinate } from "@leeway/contract/fields";
+import { earthRadius } from "geolib";
 import { getAngleDifferenceDeg, normalizeAngleDeg } from "../geo/geodesy";
 
 /** In degrees. `west` exceeds `east` where the area crosses the 180° meridian. */
@@ -11,9 +12,8 @@ export interface Bounds {
 
 export const WORLD_BOUNDS: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
-/** Along a great circle of the sphere that geolib's destination points lie on. */
-const KM_PER_DEG = (6371 * Math.PI) / 180;
 const RAD_PER_DEG = Math.PI / 180;
+const KM_PER_DEG = (earthRadius / 1000) * RAD_PER_DEG;
 
 export function wrapLongitude(lon: number): number {
   return Math.abs(lon) <= 180 ? lon : getAngleDifferenceDeg(0, lon);
@@ -75,10 +75,8 @@ export function getBoundsAroundRing(center: Coordinate, radiusKm: number): Bound
 
 export function containsCoordinate(bounds: Bounds, { lat, lon }: Coordinate): boolean {
   if (lat < bounds.south || lat > bounds.north) return false;
-  return (
-    normalizeAngleDeg(lon - bounds.west) <= normalizeAngleDeg(bounds.east - bounds.west) ||
-    getLongitudeSpanDeg(bounds) === 360
-  );
+  if (getLongitudeSpanDeg(bounds) === 360) return true;
+  return normalizeAngleDeg(lon - bounds.west) <= normalizeAngleDeg(bounds.east - bounds.west);
 }
 
 /** Moves each edge outwards by `ratio` of the width or height. */

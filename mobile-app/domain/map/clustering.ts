@@ -20,10 +20,10 @@ export interface ClusterIndex<Item> {
 }
 
 /** In points; a little more than a marker's touch target. */
-const CLUSTER_RADIUS = 50;
+const CLUSTER_RADIUS = 60;
 const MAX_CLUSTER_ZOOM = 17;
 /** Markers also show under the map's padding and during a short pan. */
-const OVERSCAN_RATIO = 0.5;
+export const OVERSCAN_RATIO = 0.5;
 
 /** Build it once for each list of items; queries are cheap. */
 export function createClusterIndex<Item extends Coordinate>(items: readonly Item[]): ClusterIndex<Item> {

@@ -1,10 +1,9 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import type { Bounds } from "../map/bounds";
 
-/** At `zoom`, the equator is 256 × 2^zoom points long. */
+/** At `zoom`, the equator is 256 × 2^zoom points long. Without `zoom`, the present one stays. */
 export type CameraRequest =
-  | { kind: "center"; center: Coordinate /** The present zoom where absent. */; zoom?: number }
-  | { kind: "bounds"; bounds: Bounds };
+  { kind: "center"; center: Coordinate; zoom?: number } | { kind: "bounds"; bounds: Bounds };
 
 /** In points. */
 export interface EdgePadding {

@@ -9,9 +9,10 @@ export const MARKER_SIZE = 48;
 const DIAMETERS: Record<MapMarker["kind"], number> = { icon: 28, waypoint: 30, cluster: 34 };
 const SELECTED_DIAMETER = 38;
 
+export const Z_INDEXES = { icon: 1, cluster: 1, ringLabel: 2, ownPosition: 3, waypoint: 4, selected: 5 };
+
 export function getMarkerZIndex(marker: MapMarker): number {
-  if (marker.isSelected) return 4;
-  return marker.kind === "waypoint" ? 3 : 1;
+  return Z_INDEXES[marker.isSelected ? "selected" : marker.kind];
 }
 
 /** The text or the icon name that the marker shows. */

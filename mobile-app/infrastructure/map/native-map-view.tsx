@@ -3,7 +3,7 @@ import Constants from "expo-constants";
 import { type ReactElement, useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
 import MapView, { type MapPressEvent } from "react-native-maps";
-import { getInnerSize, NO_PADDING, type Size } from "@/domain/map/viewport";
+import { NO_PADDING, type Size } from "@/domain/map/viewport";
 import type { MapViewProps } from "@/domain/ports/map-view";
 import { buildGoogleMapStyle } from "./google-map-style";
 import { toCoordinate } from "./native-coordinates";
@@ -33,8 +33,8 @@ export function NativeMapView(props: MapViewProps): ReactElement {
 }
 
 function MeasuredMap(props: MapViewProps & { size: Size }): ReactElement {
-  const { theme, padding = NO_PADDING, isInteractive = true, ring, ownPosition } = props;
-  const cameraProps = useNativeCamera(props.camera, getInnerSize(props.size, padding), props.onRegionChange);
+  const { theme, isInteractive = true, ring, ownPosition } = props;
+  const cameraProps = useNativeCamera(props, props.size);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== "marker-press") props.onPress?.(toCoordinate(nativeEvent.coordinate));
@@ -46,13 +46,9 @@ function MeasuredMap(props: MapViewProps & { size: Size }): ReactElement {
       key={theme.style}
       {...cameraProps}
       style={styles.fill}
-      mapPadding={padding}
       mapType={Platform.OS === "ios" ? "mutedStandard" : "standard"}
       userInterfaceStyle={theme.style === "light" ? "light" : "dark"}
       customMapStyle={buildGoogleMapStyle(theme)}
-      loadingEnabled
-      loadingBackgroundColor={theme.landColor}
-      loadingIndicatorColor={theme.labelColor}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -3,9 +3,9 @@ import { memo, type ReactElement, type ReactNode, useEffect, useRef } from "reac
 import { Platform } from "react-native";
 import { type MapMarkerProps, Marker, type MapMarker as MarkerHandle } from "react-native-maps";
 import type { MapTheme, MapViewProps, OwnPosition } from "@/domain/ports/map-view";
-import { getMarkerSymbol, getMarkerZIndex, MarkerView } from "./marker-view";
+import { getMarkerSymbol, getMarkerZIndex, MarkerView, Z_INDEXES } from "./marker-view";
 import { toCoordinate, toLatLng } from "./native-coordinates";
-import { OWN_POSITION_Z_INDEX, OwnPositionView } from "./own-position-view";
+import { OwnPositionView } from "./own-position-view";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Lets the child view lay out and load its glyph first. */
@@ -83,7 +83,7 @@ export function OwnPositionMarker({ position, theme }: OwnPositionMarkerProps): 
       coordinate={coordinate}
       appearanceKey={`${color} ${headingDeg === null}`}
       rotation={markerRotationDeg}
-      zIndex={OWN_POSITION_Z_INDEX}
+      zIndex={Z_INDEXES.ownPosition}
       accessible
       accessibilityLabel={accessibilityLabel}
     >

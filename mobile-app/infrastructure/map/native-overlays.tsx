@@ -3,6 +3,7 @@ import { PixelRatio, Platform } from "react-native";
 import { Circle, Polygon, Polyline } from "react-native-maps";
 import { splitAtAntimeridian } from "@/domain/map/antimeridian";
 import type { MapLine, MapTheme, RangeRing } from "@/domain/ports/map-view";
+import { Z_INDEXES } from "./marker-view";
 import { toLatLng } from "./native-coordinates";
 import { ViewMarker } from "./native-markers";
 import { getRingLabelCoordinate, RingLabelView } from "./ring-label-view";
@@ -54,6 +55,7 @@ export function RingOverlay({ ring, theme }: RingOverlayProps): ReactElement {
       <ViewMarker
         coordinate={getRingLabelCoordinate(ring)}
         appearanceKey={`${ring.label} ${ring.color}`}
+        zIndex={Z_INDEXES.ringLabel}
         accessible
         accessibilityLabel={ring.label}
       >

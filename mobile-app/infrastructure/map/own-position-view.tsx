@@ -4,7 +4,6 @@ import Svg, { Circle, Path } from "react-native-svg";
 import type { MapTheme } from "@/domain/ports/map-view";
 
 export const OWN_POSITION_SIZE = 46;
-export const OWN_POSITION_Z_INDEX = 2;
 
 const NORTH_ARROW = "M23 9 L34 35 L23 29.5 L12 35 Z";
 

@@ -1,60 +1,69 @@
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 import type MapView from "react-native-maps";
 import type { Region } from "react-native-maps";
-import { getViewportBounds, resolveCamera, type Size } from "@/domain/map/viewport";
-import type { CameraRequest, MapRegion } from "@/domain/ports/map-view";
+import { getInnerSize, getViewportBounds, NO_PADDING, resolveCamera, type Size } from "@/domain/map/viewport";
+import type { CameraRequest, EdgePadding, MapRegion, MapViewProps } from "@/domain/ports/map-view";
 import { toMapRegion, toNativeRegion } from "./native-coordinates";
 
 const ANIMATION_DURATION_MS = 400;
 
-interface NativeCamera {
+interface NativeCameraProps {
   ref: RefObject<MapView | null>;
   initialRegion: Region;
+  mapPadding: EdgePadding;
   onMapReady: () => void;
   onRegionChangeComplete: (region: Region) => void;
 }
 
+function resolveRegion(camera: CameraRequest, innerSize: Size, presentZoom?: number): MapRegion {
+  const viewport = resolveCamera(camera, innerSize, presentZoom);
+  return { bounds: getViewportBounds(viewport, innerSize), zoom: viewport.zoom };
+}
+
 /**
- * Returns the camera props of the native map. `innerSize` excludes the padding, as the regions of both providers do.
- * Requests become regions here, since `fitToCoordinates` goes the long way round at the 180° meridian on Apple Maps.
+ * Camera requests become regions here, since `fitToCoordinates` knows no maximum zoom and no 180° meridian.
+ * The regions of both providers exclude the map's padding.
  */
 export function useNativeCamera(
-  camera: CameraRequest,
-  innerSize: Size,
-  onRegionChange: ((region: MapRegion) => void) | undefined,
-): NativeCamera {
+  { camera, padding = NO_PADDING, theme, onRegionChange }: MapViewProps,
+  size: Size,
+): NativeCameraProps {
+  const innerSize = getInnerSize(size, padding);
   const ref = useRef<MapView>(null);
-  const [region, setRegion] = useState(() =>
-    toNativeRegion(getViewportBounds(resolveCamera(camera, innerSize), innerSize)),
-  );
-  const isReadyRef = useRef(false);
-  const appliedCameraRef = useRef(camera);
-  const mapRegion = toMapRegion(region, innerSize.width);
+  const [region, setRegion] = useState(() => resolveRegion(camera, innerSize));
+  const [initialPadding] = useState(padding);
+  // Each theme style mounts a map of its own.
+  const [readyStyle, setReadyStyle] = useState<string | null>(null);
+  const isReady = readyStyle === theme.style;
+  const appliedCameraRef = useRef<CameraRequest | null>(null);
 
-  function applyCamera(request: CameraRequest): void {
-    if (!isReadyRef.current || request === appliedCameraRef.current) return;
+  const applyCamera = useEffectEvent((request: CameraRequest) => {
+    if (request === appliedCameraRef.current) return;
+    const durationMs = appliedCameraRef.current ? ANIMATION_DURATION_MS : 0;
     appliedCameraRef.current = request;
-    const bounds = getViewportBounds(resolveCamera(request, innerSize, mapRegion.zoom), innerSize);
-    ref.current?.animateToRegion(toNativeRegion(bounds), ANIMATION_DURATION_MS);
-  }
-
-  const handleCameraChange = useEffectEvent(applyCamera);
-  useEffect(() => handleCameraChange(camera), [camera]);
-
-  const reportRegion = useEffectEvent(() => onRegionChange?.(mapRegion));
-  // biome-ignore lint/correctness/useExhaustiveDependencies: each new region is reported once.
+    ref.current?.animateToRegion(
+      toNativeRegion(resolveRegion(request, innerSize, region.zoom).bounds),
+      durationMs,
+    );
+  });
   useEffect(() => {
-    reportRegion();
+    if (isReady) applyCamera(camera);
+  }, [camera, isReady]);
+
+  const reportRegion = useEffectEvent((settledRegion: MapRegion) => onRegionChange?.(settledRegion));
+  useEffect(() => {
+    reportRegion(region);
   }, [region]);
 
   return {
     ref,
-    // A map that mounts again, after a theme change, starts where the last one stood.
-    initialRegion: toNativeRegion(mapRegion.bounds),
-    onMapReady(): void {
-      isReadyRef.current = true;
-      applyCamera(camera);
+    // After a theme change, the new map starts where the last one stood.
+    initialRegion: toNativeRegion(region.bounds),
+    // Android dereferences a null map when the padding changes between its layout and onMapReady.
+    mapPadding: isReady ? padding : initialPadding,
+    onMapReady: () => setReadyStyle(theme.style),
+    onRegionChangeComplete(nativeRegion: Region): void {
+      if (isReady) setRegion(toMapRegion(nativeRegion, innerSize.width));
     },
-    onRegionChangeComplete: setRegion,
   };
 }
