@@ -86,7 +86,7 @@ function sendRawBody(operation, body, contentType = "application/json") {
   });
 }
 
-it.each(operationsWithBody)("$name accepts the sample that the other tests corrupt", async (operation) => {
+it.each(operationsWithInput)("$name accepts the sample that the other tests corrupt", async (operation) => {
   const { body } = await sendSampleRequest(owner, operation, getSampleId(operation));
 
   expect(body?.code, body?.message).not.toBe("invalid_input");
