@@ -64,7 +64,7 @@ export function TownLabels({ camera, theme }: { camera: SvgCamera; theme: MapThe
     </Text>
   ));
   return (
-    <G fill={theme.labelColor}>
+    <G aria-hidden fill={theme.labelColor}>
       <G stroke={theme.landColor} strokeOpacity={0.8} strokeWidth={3} strokeLinejoin="round">
         {labels}
       </G>
