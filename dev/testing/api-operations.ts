@@ -42,6 +42,8 @@ const SAMPLE_STRINGS: Record<string, string> = {
   serial: "SAMPLE123",
   controlFw: "2.3.1",
   moduleFw: "1.8.2",
+  lat: "47.6",
+  lon: "9.4",
   bbox: "9,47,10,48",
   clientDataJSON: Buffer.from("{}").toString("base64url"),
 };

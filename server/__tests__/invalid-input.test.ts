@@ -40,7 +40,17 @@ const MALFORMED_BODIES = [
   Uint8Array.of(0xff, 0xfe),
 ];
 
-const operations = await listOperations();
+/** GET /dealers takes either a position or a place, so each alternative is tested by itself. */
+function splitAlternatives(operation) {
+  if (operation.name !== "GET /dealers") return [operation];
+  return [["lat", "lon"], ["place"]].map((names) => ({
+    ...operation,
+    name: `${operation.name}?${names.join("&")}`,
+    parameters: operation.parameters.filter(({ name }) => names.includes(name)),
+  }));
+}
+
+const operations = (await listOperations()).flatMap(splitAlternatives);
 const operationsWithBody = operations.filter(({ requestBody }) => requestBody);
 const operationsWithInput = operations.filter(
   ({ requestBody, parameters }) => requestBody || parameters?.length,
