@@ -1,6 +1,12 @@
 import { getTableColumns, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { buildChordLengthSql, DISTANCE_TO_BOX_CENTER, formatUnitVector, IS_IN_BOX } from "../geo/spatial-sql";
+import {
+  BOX_QUERY_LIMIT,
+  buildChordLengthSql,
+  DISTANCE_TO_BOX_CENTER,
+  formatUnitVector,
+  IS_IN_BOX,
+} from "../geo/spatial-sql";
 import { createPostgresImportTarget } from "../imports/postgres-import-target";
 import type { DealerRepository } from "./repository";
 import { dealers } from "./tables";
@@ -20,7 +26,7 @@ export function createPostgresDealerRepository(database: Database): DealerReposi
     .from(dealers)
     .where(IS_IN_BOX)
     .orderBy(DISTANCE_TO_BOX_CENTER)
-    .limit(sql.placeholder("limit"))
+    .limit(BOX_QUERY_LIMIT)
     .prepare("select_dealers_in_box");
 
   return {

@@ -1,5 +1,5 @@
 import type { Coordinate } from "@leeway/contract/fields";
-import { type SQL, sql } from "drizzle-orm";
+import { type Placeholder, type SQL, sql } from "drizzle-orm";
 import { customType, doublePrecision, type PgColumn } from "drizzle-orm/pg-core";
 import { getUnitVector } from "./sphere";
 
@@ -26,6 +26,13 @@ const BOX = sql`box(point(${sql.placeholder("west")}, ${sql.placeholder("south")
 /** Both take the fields of a `BoundingBox` as placeholders. */
 export const IS_IN_BOX = sql`${MAP_POINT} <@ ${BOX}`;
 export const DISTANCE_TO_BOX_CENTER = sql`${MAP_POINT} <-> center(${BOX})`;
+
+/**
+ * The placeholder `limit` for a box query. The planner assumes that every box holds 0.1 % of the rows, and with
+ * a known limit it would sort them all. The subquery hides the limit, so the index supplies the order.
+ * Drizzle accepts SQL as a limit, although its types do not say so.
+ */
+export const BOX_QUERY_LIMIT = sql`(select ${sql.placeholder("limit")}::int)` as unknown as Placeholder;
 
 /** Takes the result of `formatUnitVector` as the placeholder `origin`. */
 export function buildChordLengthSql(unitVector: PgColumn): SQL {

@@ -29,7 +29,8 @@ export const placeKeys = pgTable(
   },
   (table) => [
     index().on(table.placeId),
-    index().on(table.key, table.population),
+    // Holds every column, so that a search reads no table rows.
+    index("place_keys_key_index").on(table.key, table.isAlternate, table.population, table.placeId),
     ...INDEXED_PREFIX_LENGTHS.map((length) =>
       index(`place_keys_prefix_${length}_index`)
         .on(sql.raw(`left(key, ${length})`), table.population)

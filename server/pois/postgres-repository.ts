@@ -1,6 +1,6 @@
 import { getTableColumns, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { DISTANCE_TO_BOX_CENTER, IS_IN_BOX } from "../geo/spatial-sql";
+import { BOX_QUERY_LIMIT, DISTANCE_TO_BOX_CENTER, IS_IN_BOX } from "../geo/spatial-sql";
 import { createPostgresImportTarget } from "../imports/postgres-import-target";
 import type { PoiRepository } from "./repository";
 import { pois } from "./tables";
@@ -11,7 +11,7 @@ export function createPostgresPoiRepository(database: Database): PoiRepository {
     .from(pois)
     .where(IS_IN_BOX)
     .orderBy(DISTANCE_TO_BOX_CENTER)
-    .limit(sql.placeholder("limit"))
+    .limit(BOX_QUERY_LIMIT)
     .prepare("select_pois_in_box");
 
   return {
