@@ -1,0 +1,95 @@
+import type { ModelTableRow } from "@leeway/contract/catalog";
+import { interpolateRow } from "../catalog/model-table";
+import type { WindowMeans } from "../telemetry/smoothing-window";
+import type { ReturnRoute } from "./return-route";
+import { getTableSpeedKmh, predictSpeedKmh } from "./speed-power-model";
+import { sumBy } from "./statistics";
+
+/** The allowance for current and wind while the boat has no fit. */
+export const LEARNING_FACTOR = 1.3;
+/** Keeps the energy finite, and very large, where the boat cannot stem the current. */
+const MIN_GROUND_SPEED_KMH = 0.1;
+const MIN_HEADWAY_KMH = 1;
+const THROTTLE_STEP_PCT = 2;
+
+/** The return at one constant power. */
+export interface SpeedOption {
+  throttlePct: number;
+  powerKW: number;
+  /** Over ground, with the adverse drift. */
+  speedKmh: number;
+  expectedKWhPerKm: number;
+  requiredKWhPerKm: number;
+}
+
+export interface ConsumptionBasis {
+  route: ReturnRoute;
+  table: readonly ModelTableRow[];
+  cruise: WindowMeans;
+}
+
+/** Without a fit, the table supplies only the shape of a curve through the measured speed and power. */
+export function getWaterSpeedKmh({ route, table, cruise }: ConsumptionBasis, powerKW: number): number {
+  if (route.model) return predictSpeedKmh(route.model, powerKW);
+  const scale = cruise.speedKmh === null ? 1 : cruise.speedKmh / getTableSpeedKmh(table, cruise.powerKW);
+  return scale * getTableSpeedKmh(table, powerKW);
+}
+
+export function evaluatePower(basis: ConsumptionBasis, powerKW: number): SpeedOption {
+  const waterSpeedKmh = getWaterSpeedKmh(basis, powerKW);
+  const getHoursPerKm = (drift: "expectedKmh" | "adverseKmh"): number =>
+    sumBy(
+      basis.route.drift.sections,
+      (section) => section.share / Math.max(MIN_GROUND_SPEED_KMH, waterSpeedKmh + section[drift]),
+    );
+  const adverseHoursPerKm = getHoursPerKm("adverseKmh");
+  return {
+    throttlePct: interpolateRow(basis.table, "powerKW", powerKW).throttlePct,
+    powerKW,
+    speedKmh: 1 / adverseHoursPerKm,
+    expectedKWhPerKm: powerKW * getHoursPerKm("expectedKmh"),
+    requiredKWhPerKm: powerKW * adverseHoursPerKm * (basis.route.model ? 1 : LEARNING_FACTOR),
+  };
+}
+
+/** From the table's lowest throttle, below which a boat barely steers, to full throttle. */
+function listSpeedOptions(basis: ConsumptionBasis): SpeedOption[] {
+  const options = [];
+  const minThrottlePct = basis.table.find((row) => row.powerKW > 0)?.throttlePct ?? 100;
+  for (let throttlePct = minThrottlePct; throttlePct <= 100; throttlePct += THROTTLE_STEP_PCT) {
+    options.push(evaluatePower(basis, interpolateRow(basis.table, "throttlePct", throttlePct).powerKW));
+  }
+  return options;
+}
+
+/** Against a current the slowest speed is not the cheapest. An option must also make real headway. */
+function findCheapestOption(options: readonly SpeedOption[]): SpeedOption {
+  const usable = options.filter((option) => option.speedKmh >= MIN_HEADWAY_KMH);
+  return (usable.length > 0 ? usable : options.slice(-1)).reduce((best, option) =>
+    option.requiredKWhPerKm < best.requiredKWhPerKm ? option : best,
+  );
+}
+
+export interface SpeedSearch {
+  options: readonly SpeedOption[];
+  cheapest: SpeedOption;
+}
+
+/** The search costs far more than the rest of a frame and is rarely needed, so it runs on first use. */
+export function createSpeedSearch(basis: ConsumptionBasis): () => SpeedSearch {
+  let result: SpeedSearch | undefined;
+  return () => {
+    if (result) return result;
+    const options = listSpeedOptions(basis);
+    result = { options, cheapest: findCheapestOption(options) };
+    return result;
+  };
+}
+
+/** True when the boat barely stems the current, so that more power would take less energy. */
+export function isTooSlow(basis: ConsumptionBasis, option: SpeedOption): boolean {
+  return (
+    option.speedKmh < MIN_HEADWAY_KMH ||
+    evaluatePower(basis, 1.1 * option.powerKW).requiredKWhPerKm < option.requiredKWhPerKm
+  );
+}
