@@ -1,25 +1,19 @@
-import { getTableColumns, sql } from "drizzle-orm";
+import type { Dealer } from "@leeway/contract/dealers";
+import { getTableColumns } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import {
-  BOX_QUERY_LIMIT,
-  buildChordLengthSql,
-  DISTANCE_TO_BOX_CENTER,
-  formatUnitVector,
-  IS_IN_BOX,
-} from "../geo/spatial-sql";
+import { BOX_QUERY_LIMIT, DISTANCE_TO_BOX_CENTER, formatUnitVector, IS_IN_BOX } from "../geo/spatial-sql";
 import { createPostgresImportTarget } from "../imports/postgres-import-target";
 import type { DealerRepository } from "./repository";
 import { dealers } from "./tables";
 
-export function createPostgresDealerRepository(database: Database): DealerRepository {
-  const { unitVector, ...dealerColumns } = getTableColumns(dealers);
+/** Plain SQL, because Drizzle's row mapping adds about a fifth to the CPU time of this query. */
+const SELECT_NEAREST = {
+  name: "select_nearest_dealers",
+  text: "select id, name, lat, lon, phone, email, address from dealers order by unit_vector <-> $1::cube limit $2",
+};
 
-  const selectNearest = database
-    .select(dealerColumns)
-    .from(dealers)
-    .orderBy(buildChordLengthSql(unitVector))
-    .limit(sql.placeholder("limit"))
-    .prepare("select_nearest_dealers");
+export function createPostgresDealerRepository(database: Database): DealerRepository {
+  const { unitVector: _, ...dealerColumns } = getTableColumns(dealers);
 
   const selectInBox = database
     .select(dealerColumns)
@@ -33,7 +27,13 @@ export function createPostgresDealerRepository(database: Database): DealerReposi
     ...createPostgresImportTarget(database, [
       { table: dealers, idColumn: dealers.id, buildRows: (dealer) => dealer },
     ]),
-    listNearest: (origin, limit) => selectNearest.execute({ origin: formatUnitVector(origin), limit }),
+    async listNearest(origin, limit) {
+      const { rows } = await database.$client.query<Dealer>(SELECT_NEAREST, [
+        formatUnitVector(origin),
+        limit,
+      ]);
+      return rows;
+    },
     listInBox: (box, limit) => selectInBox.execute({ ...box, limit }),
   };
 }

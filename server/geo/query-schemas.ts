@@ -1,10 +1,10 @@
 import { coordinateSchema } from "@leeway/contract/fields";
 import * as z from "zod";
 
-/** `z.coerce.number()` would read an empty parameter as 0. */
+/** `z.coerce.number()` would read an empty parameter as 0. The digit limits prevent an underflow in SQL. */
 const decimalSchema = z
   .string()
-  .regex(/^-?\d+(\.\d+)?(e-?\d+)?$/, "expected a decimal number")
+  .regex(/^-?\d+(\.\d{1,30})?(e-?\d{1,2})?$/, "expected a decimal number")
   .transform(Number);
 
 const latSchema = decimalSchema.pipe(coordinateSchema.shape.lat);

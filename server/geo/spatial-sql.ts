@@ -1,6 +1,6 @@
 import type { Coordinate } from "@leeway/contract/fields";
-import { type Placeholder, type SQL, sql } from "drizzle-orm";
-import { customType, doublePrecision, type PgColumn } from "drizzle-orm/pg-core";
+import { type Placeholder, sql } from "drizzle-orm";
+import { customType, doublePrecision } from "drizzle-orm/pg-core";
 import { getUnitVector } from "./sphere";
 
 const cube = customType<{ data: string }>({ dataType: () => "cube" });
@@ -33,8 +33,3 @@ export const DISTANCE_TO_BOX_CENTER = sql`${MAP_POINT} <-> center(${BOX})`;
  * Drizzle accepts SQL as a limit, although its types do not say so.
  */
 export const BOX_QUERY_LIMIT = sql`(select ${sql.placeholder("limit")}::int)` as unknown as Placeholder;
-
-/** Takes the result of `formatUnitVector` as the placeholder `origin`. */
-export function buildChordLengthSql(unitVector: PgColumn): SQL {
-  return sql`${unitVector} <-> ${sql.placeholder("origin")}::cube`;
-}

@@ -14,9 +14,9 @@ export function buildStoredPlace({ asciiName, alternateNames = [], ...place }: P
   const nameKeys = new Set([...buildSearchKeys(place.name), buildSearchKey(asciiName || place.name)]);
   const alternateKeys = new Set(alternateNames.flatMap(buildSearchKeys));
   return {
-    ...place,
     country: place.countryCode && (countryNames.of(place.countryCode) ?? place.countryCode),
     nameKeys: [...nameKeys],
     alternateKeys: [...alternateKeys].filter((key) => !nameKeys.has(key)),
+    ...place,
   };
 }

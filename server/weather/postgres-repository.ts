@@ -1,13 +1,14 @@
 import { and, gt, lte, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { buildChordLengthSql, formatUnitVector } from "../geo/spatial-sql";
+import { formatUnitVector } from "../geo/spatial-sql";
 import { EARTH_RADIUS_KM } from "../geo/sphere";
 import { createPostgresImportTarget } from "../imports/postgres-import-target";
 import type { ForecastRepository } from "./repository";
 import { forecasts } from "./tables";
 
 export function createPostgresForecastRepository(database: Database): ForecastRepository {
-  const chordLength = buildChordLengthSql(forecasts.unitVector);
+  const originVector = sql`${sql.placeholder("origin")}::cube`;
+  const chordLength = sql`${forecasts.unitVector} <-> ${originVector}`;
   const maxChordLength = sql.placeholder("maxChordLength");
 
   const selectNearest = database
@@ -16,7 +17,7 @@ export function createPostgresForecastRepository(database: Database): ForecastRe
     .where(
       and(
         // The index can test the enclosing cube, which ends the scan where no forecast qualifies.
-        sql`${forecasts.unitVector} <@ cube_enlarge(${sql.placeholder("origin")}::cube, ${maxChordLength}, 3)`,
+        sql`${forecasts.unitVector} <@ cube_enlarge(${originVector}, ${maxChordLength}, 3)`,
         lte(chordLength, maxChordLength),
         gt(forecasts.expiresAt, sql.placeholder("expiresAfter")),
       ),

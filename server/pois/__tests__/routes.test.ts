@@ -36,10 +36,16 @@ describeApi("GET /pois", (api) => {
     expect(ids).not.toContain("corner");
   });
 
-  it.each(["", "9,47,10", "9,47,10,48,1", "9,48,10,47", "9,47,181,48", "a,b,c,d", ",,,"])(
-    "refuses the box %j",
-    async (bbox) => {
-      expect(await list(bbox)).toMatchObject({ code: "invalid_input" });
-    },
-  );
+  it.each([
+    "",
+    "9,47,10",
+    "9,47,10,48,1",
+    "9,48,10,47",
+    "9,47,181,48",
+    "a,b,c,d",
+    ",,,",
+    "0,0,5e-324,5e-324",
+  ])("refuses the box %j", async (bbox) => {
+    expect(await list(bbox)).toMatchObject({ code: "invalid_input" });
+  });
 });
