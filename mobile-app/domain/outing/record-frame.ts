@@ -29,7 +29,7 @@ function addAlarms(alarms: OutingAlarm[], codes: readonly string[], nowMs: numbe
       return known;
     // A code that the contract refuses would keep the whole outing from being saved.
     const { data } = outingAlarmSchema.safeParse({ code, raisedAt: new Date(nowMs).toISOString() });
-    return data ? [...known, data] : known;
+    return data ? known.concat(data) : known;
   }, alarms);
 }
 
