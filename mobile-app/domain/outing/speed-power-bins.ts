@@ -1,18 +1,25 @@
 import { COURSE_SECTOR_COUNT, MAX_SPEED_POWER_BIN_COUNT, type SpeedPowerBin } from "@leeway/contract/outings";
-import { getBearingDeg } from "../geo/geodesy";
+import { getAngleDifferenceDeg, getBearingDeg } from "../geo/geodesy";
 import { getCourseMean } from "../return/course-pairs";
 import { groupBy, roundTo, sumBy } from "../return/statistics";
 import type { TrackNode } from "../return/track-graph";
 
 /** Each power level is 25 % above the one below it. */
 const POWER_LEVEL_RATIO = 1.25;
+/** A leg after a sharper turn holds frames from two courses. */
+const MAX_TURN_DEG = 60;
 
 function listLegs(nodes: readonly TrackNode[]): SpeedPowerBin[] {
-  return nodes.flatMap(({ point, legRun }, index) => {
+  const coursesDeg = nodes.map(({ point }, index) => {
     const previous = nodes[index - 1];
-    if (!previous || !legRun || point.isAfterGap) return [];
-    const sector =
-      Math.round((getBearingDeg(previous.point, point) / 360) * COURSE_SECTOR_COUNT) % COURSE_SECTOR_COUNT;
+    return previous && !point.isAfterGap ? getBearingDeg(previous.point, point) : null;
+  });
+  return nodes.flatMap(({ legRun }, index) => {
+    const courseDeg = coursesDeg[index] ?? null;
+    if (!legRun || courseDeg === null) return [];
+    if (Math.abs(getAngleDifferenceDeg(coursesDeg[index - 1] ?? courseDeg, courseDeg)) > MAX_TURN_DEG)
+      return [];
+    const sector = Math.round((courseDeg / 360) * COURSE_SECTOR_COUNT) % COURSE_SECTOR_COUNT;
     return [{ sector, durationS: legRun.durationS, powerKW: legRun.powerKW, speedKmh: legRun.speedKmh }];
   });
 }

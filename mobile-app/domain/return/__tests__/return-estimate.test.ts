@@ -1,0 +1,136 @@
+import { describe, expect, it } from "vitest";
+import { getDestination } from "../../geo/geodesy";
+import { BACK, IDLE, leaveBerth, START, TABLE } from "../../outing/__tests__/voyage";
+import { fitSpeedPowerModel } from "../fit-speed-power-model";
+import { toModelTable } from "../speed-power-model";
+
+/** 4 km down a 2 km/h current. */
+const goDownstream = (options?: Parameters<typeof leaveBerth>[0]) =>
+  leaveBerth(options).run(1200, { driftKmh: 2 });
+
+describe("return path", () => {
+  it("follows the track round a corner", () => {
+    expect(leaveBerth().run(360).run(360, { courseDeg: 0 }).getEstimate().figures.distanceKm).toBeCloseTo(
+      2,
+      1,
+    );
+  });
+
+  it("cuts out a closed loop", () => {
+    const voyage = leaveBerth()
+      .run(720)
+      .run(180, { courseDeg: 0 })
+      .run(360, BACK)
+      .run(540, { courseDeg: 180 });
+    expect(voyage.getEstimate().figures.distanceKm).toBeCloseTo(2, 1);
+  });
+
+  it("uses the direct distance on an unclosed loop, and does not escalate on the long path", () => {
+    const voyage = leaveBerth({ remainingKWh: 3.2 }).run(720).run(180, { courseDeg: 0 }).run(540, BACK);
+    expect(voyage.getEstimate().figures).toMatchObject({
+      basis: "direct",
+      distanceKm: expect.closeTo(0.71, 1),
+    });
+    expect(voyage.listEscalations()).toEqual([]);
+  });
+
+  it("bridges and marks a track gap", () => {
+    const voyage = leaveBerth().run(120).run(120, { hasPosition: false }).run(120);
+    expect(voyage.state.outing?.route?.path.filter((point) => point.isAfterGap)).toHaveLength(1);
+    expect(voyage.getEstimate().figures.distanceKm).toBeCloseTo(1, 1);
+  });
+
+  it("leads to a moved return point", () => {
+    const voyage = goDownstream().send({
+      kind: "set-return-point",
+      coordinate: getDestination(START, 3, 90),
+    });
+    expect(voyage.getEstimate().figures.distanceKm).toBeCloseTo(1, 1);
+  });
+
+  it("is not estimated for a one-way trip", () => {
+    expect(goDownstream().send({ kind: "set-one-way" }).state.estimate).toEqual({ status: "one-way" });
+  });
+});
+
+describe("return energy", () => {
+  it("reverses the drift of the way out", () => {
+    expect(goDownstream().getEstimate().figures.returnKWh).toBeCloseTo(1, 1);
+  });
+
+  it("expects help from a current but does not count on it", () => {
+    const { figures } = leaveBerth().run(1800, { driftKmh: -2 }).getEstimate();
+    expect(figures).toMatchObject({ returnKWh: expect.closeTo(0.67, 1), requiredKWh: expect.closeTo(1, 1) });
+  });
+
+  it("uses the last cruising power while idle", () => {
+    expect(goDownstream().run(2, { speedKmh: 3 }).run(120, IDLE).getEstimate().figures.powerKW).toBeCloseTo(
+      2,
+    );
+  });
+
+  it("follows a turning tide once the boat is heading back", () => {
+    const { figures } = leaveBerth()
+      .run(1200, { driftKmh: -1 })
+      .run(400, { ...BACK, driftKmh: -3 })
+      .getEstimate();
+    expect(figures).toMatchObject({ driftSource: "way-back", adverseDriftKmh: expect.closeTo(-3, 1) });
+  });
+
+  it("requires 1.3 times the recent consumption without a fit", () => {
+    const { figures } = goDownstream({ speedPowerModel: null }).getEstimate();
+    expect(figures).toMatchObject({ isLearning: true, requiredKWh: expect.closeTo((1.3 * 4 * 2) / 12, 2) });
+  });
+});
+
+describe("advice", () => {
+  it("escalates through each level once", () => {
+    const voyage = leaveBerth({ remainingKWh: 3 }).run(3300, { driftKmh: 2 });
+    expect(voyage.listEscalations()).toEqual(["turn-soon", "turn-now", "change-speed", "not-enough"]);
+  });
+
+  it("does not tell a boat that is heading back to turn", () => {
+    const voyage = leaveBerth({ remainingKWh: 3 }).run(1700).run(60, BACK);
+    expect(voyage.getEstimate().advice).toEqual({ kind: "enough", minutesUntilTurn: null });
+  });
+
+  it("does not flicker when the battery reading does", () => {
+    const voyage = leaveBerth({ remainingKWh: 3 }).run(1210);
+    for (const changeKWh of [0.1, -0.1, 0.1, -0.1]) {
+      voyage.remainingKWh += changeKWh;
+      expect(voyage.run(40).getEstimate().advice.kind).toBe("turn-soon");
+    }
+  });
+
+  it("clears the warning once the named speed is kept", () => {
+    const voyage = leaveBerth({ remainingKWh: 3 }).run(2000).run(60, BACK);
+    const { advice } = voyage.getEstimate();
+    if (advice.kind !== "change-speed") throw new Error(`Expected change-speed, got ${advice.kind}`);
+    expect(voyage.run(90, { ...BACK, speedKmh: advice.speed.speedKmh }).getEstimate().advice.kind).toBe(
+      "enough",
+    );
+  });
+
+  it("finds that the cheapest water speed is 1.5 times the current, not the slowest", () => {
+    const { advice } = leaveBerth({ remainingKWh: 1.7 }).run(1200, { driftKmh: 4 }).getEstimate();
+    expect(advice).toMatchObject({ kind: "not-enough", speed: { speedKmh: expect.closeTo(2, 0) } });
+  });
+});
+
+describe("fitSpeedPowerModel", () => {
+  it("cancels a current between opposite courses", () => {
+    const outing = leaveBerth()
+      .run(600, { driftKmh: 2 })
+      .run(1200, { ...BACK, speedKmh: 8, driftKmh: -2 })
+      .finish();
+    const model = fitSpeedPowerModel([outing], TABLE);
+    expect(model && toModelTable(model)[2]?.speedKmh).toBeCloseTo(10, 1);
+  });
+
+  it("ignores a one-way outing", () => {
+    const roundTrip = leaveBerth().run(600).run(600, BACK).finish();
+    expect(fitSpeedPowerModel([roundTrip, goDownstream().finish()], TABLE)).toEqual(
+      fitSpeedPowerModel([roundTrip], TABLE),
+    );
+  });
+});
