@@ -3,7 +3,7 @@ import { interpolateRow } from "../catalog/model-table";
 import type { WindowMeans } from "../telemetry/smoothing-window";
 import type { ReturnRoute } from "./return-route";
 import { getTableSpeedKmh, predictSpeedKmh } from "./speed-power-model";
-import { sumBy } from "./statistics";
+import { roundTo, sumBy } from "./statistics";
 
 /** The allowance for current and wind while the boat has no fit. */
 export const LEARNING_FACTOR = 1.3;
@@ -25,14 +25,21 @@ export interface SpeedOption {
 export interface ConsumptionBasis {
   route: ReturnRoute;
   table: readonly ModelTableRow[];
-  cruise: WindowMeans;
+  /** Without a fit, the table supplies only the shape of a curve through the measured speed and power. */
+  tableScale: number;
 }
 
-/** Without a fit, the table supplies only the shape of a curve through the measured speed and power. */
-export function getWaterSpeedKmh({ route, table, cruise }: ConsumptionBasis, powerKW: number): number {
-  if (route.model) return predictSpeedKmh(route.model, powerKW);
-  const scale = cruise.speedKmh === null ? 1 : cruise.speedKmh / getTableSpeedKmh(table, cruise.powerKW);
-  return scale * getTableSpeedKmh(table, powerKW);
+export function createConsumptionBasis(
+  route: ReturnRoute,
+  table: readonly ModelTableRow[],
+  { powerKW, speedKmh }: WindowMeans,
+): ConsumptionBasis {
+  const tableScale = route.model || speedKmh === null ? 1 : speedKmh / getTableSpeedKmh(table, powerKW);
+  return { route, table, tableScale };
+}
+
+export function getWaterSpeedKmh({ route, table, tableScale }: ConsumptionBasis, powerKW: number): number {
+  return route.model ? predictSpeedKmh(route.model, powerKW) : tableScale * getTableSpeedKmh(table, powerKW);
 }
 
 export function evaluatePower(basis: ConsumptionBasis, powerKW: number): SpeedOption {
@@ -75,15 +82,17 @@ export interface SpeedSearch {
   cheapest: SpeedOption;
 }
 
-/** The search costs far more than the rest of a frame and is rarely needed, so it runs on first use. */
-export function createSpeedSearch(basis: ConsumptionBasis): () => SpeedSearch {
-  let result: SpeedSearch | undefined;
-  return () => {
-    if (result) return result;
-    const options = listSpeedOptions(basis);
-    result = { options, cheapest: findCheapestOption(options) };
-    return result;
-  };
+/** A search costs several times the rest of a frame, and a route lasts for many frames. */
+const searchCache = new WeakMap<ReturnRoute, SpeedSearch & { tableScale: number }>();
+
+export function searchSpeeds(basis: ConsumptionBasis): SpeedSearch {
+  const tableScale = roundTo(basis.tableScale, 2);
+  const cached = searchCache.get(basis.route);
+  if (cached?.tableScale === tableScale) return cached;
+  const options = listSpeedOptions({ ...basis, tableScale });
+  const search = { options, cheapest: findCheapestOption(options), tableScale };
+  searchCache.set(basis.route, search);
+  return search;
 }
 
 /** True when the boat barely stems the current, so that more power would take less energy. */

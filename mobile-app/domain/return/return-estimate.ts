@@ -1,11 +1,13 @@
+import type { ModelTableRow } from "@leeway/contract/catalog";
 import type { Coordinate } from "@leeway/contract/fields";
+import type { WindowMeans } from "../telemetry/smoothing-window";
 import { type Advice, type AdviceMemory, decideAdvice } from "./advice";
 import {
-  type ConsumptionBasis,
-  createSpeedSearch,
+  createConsumptionBasis,
   evaluatePower,
   getWaterSpeedKmh,
   isTooSlow,
+  searchSpeeds,
 } from "./consumption";
 import type { ReturnDrift } from "./drift";
 import { getReturnDistanceKm, type ReturnRoute } from "./return-route";
@@ -47,7 +49,10 @@ export type ReturnEstimate =
   /** `distanceKm` is known while only live data is missing. */
   | { status: "unavailable"; missing: "position" | "live-data" | "both"; distanceKm: number | null };
 
-interface EstimateInput extends ConsumptionBasis {
+interface EstimateInput {
+  route: ReturnRoute;
+  table: readonly ModelTableRow[];
+  cruise: WindowMeans;
   position: Coordinate;
   remainingKWh: number;
   capacityKWh: number;
@@ -60,7 +65,8 @@ export function estimateReturn(
 ): { estimate: ReturnEstimate; memory: AdviceMemory } {
   const { route, cruise, remainingKWh, capacityKWh } = input;
   const distanceKm = getReturnDistanceKm(route, input.position);
-  const present = evaluatePower(input, cruise.powerKW);
+  const consumption = createConsumptionBasis(route, input.table, cruise);
+  const present = evaluatePower(consumption, cruise.powerKW);
   const figures = {
     distanceKm,
     basis: route.basis,
@@ -70,7 +76,7 @@ export function estimateReturn(
     remainingKWh,
     reserveKWh: RESERVE_RATIO * capacityKWh,
     powerKW: cruise.powerKW,
-    waterSpeedKmh: getWaterSpeedKmh(input, cruise.powerKW),
+    waterSpeedKmh: getWaterSpeedKmh(consumption, cruise.powerKW),
     isLearning: route.model === null,
     expectedDriftKmh: sumBy(route.drift.sections, (section) => section.share * section.expectedKmh),
     adverseDriftKmh: sumBy(route.drift.sections, (section) => section.share * section.adverseKmh),
@@ -84,8 +90,8 @@ export function estimateReturn(
     isHeadingBack: figures.isHeadingBack,
     speedKmh: cruise.speedKmh ?? figures.waterSpeedKmh,
     present,
-    isTooSlow: isTooSlow(input, present),
-    searchSpeeds: createSpeedSearch(input),
+    isTooSlow: isTooSlow(consumption, present),
+    searchSpeeds: () => searchSpeeds(consumption),
   };
   const decision = decideAdvice(budget, memory, nowMs);
   if (distanceKm < ARRIVAL_DISTANCE_KM && decision.advice.kind !== "enough") {

@@ -49,7 +49,13 @@ export function addToWindow(
 
 /** `window` must hold at least one frame. */
 export function getWindowMeans(window: SmoothingWindow): WindowMeans {
-  const total = window.reduce(addBuckets);
+  const total = { frameCount: 0, powerSumKW: 0, speedCount: 0, speedSumKmh: 0 };
+  for (const bucket of window) {
+    total.frameCount += bucket.frameCount;
+    total.powerSumKW += bucket.powerSumKW;
+    total.speedCount += bucket.speedCount;
+    total.speedSumKmh += bucket.speedSumKmh;
+  }
   return {
     powerKW: total.powerSumKW / total.frameCount,
     speedKmh: total.speedCount > 0 ? total.speedSumKmh / total.speedCount : null,
