@@ -1,0 +1,20 @@
+export interface ApiRequest {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  path: string;
+  body?: unknown;
+  token?: string;
+  /** Sent as If-None-Match. */
+  etag?: string;
+}
+
+export interface ApiResponse {
+  status: number;
+  body: unknown;
+  etag: string | null;
+}
+
+export interface ApiClient {
+  /** Resolves for 2xx and 304, and otherwise rejects with `RequestError`. */
+  send(request: ApiRequest): Promise<ApiResponse>;
+  getUrl(path: string): string;
+}

@@ -1,0 +1,1 @@
+export type RecordSyncStatus = "synced" | "pending" | "refused";

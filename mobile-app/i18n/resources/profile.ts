@@ -1,0 +1,26 @@
+export const profile = {
+  title: "Profile",
+  addName: "Add your name",
+  nameTitle: "Your name",
+  nameLabel: "Name",
+  guest: {
+    title: "You are using Leeway as a guest",
+    message: "Sign in to add your outboard, see it live, and keep your trips and checklists on every phone.",
+  },
+  expired: { title: "Your session has ended", detail: "Changes wait on this phone" },
+  myProducts: "My products",
+  addProductHint: "Outboard, battery or module",
+  units: "Units",
+  unitNames: { metric: "Metric", imperial: "Imperial", nautical: "Nautical" },
+  theme: "Theme",
+  themeNames: { system: "Auto", day: "Day", dark: "Dark", night: "Night" },
+  account: "Account",
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    message:
+      "Your outboard disconnects and your account's data leaves this phone. It returns when you sign in again.",
+    pendingMessage:
+      "Some changes have not reached your account yet. They wait on this phone and are sent when you sign in again.",
+  },
+} as const;

@@ -1,0 +1,21 @@
+export const signIn = {
+  brand: "Leeway",
+  headline: "Know how far\nyou can go.",
+  introduction: "Live range, trip planning and help for your electric outboard.",
+  expired: { title: "Sign in again", detail: "Your session has ended. Nothing on this phone is lost." },
+  emailLabel: "E-mail address",
+  emailPlaceholder: "you@example.com",
+  sendCode: "Send me a code",
+  continueAsGuest: "Continue as guest",
+  backToApp: "Not now",
+  code: {
+    title: "Check your e-mail",
+    introduction: "We sent a six-digit code to {{email}}.",
+    label: "Code from the e-mail",
+    hint: "It works once, for {{minuteCount}} minutes.",
+    submit: "Sign in",
+    resend: "Send a new code",
+    resendIn: "Send a new code in {{secondCount}} s",
+    resent: "A new code is on its way.",
+  },
+} as const;

@@ -1,0 +1,54 @@
+import { errorBodySchema } from "@leeway/contract/errors";
+import { RequestError } from "@/domain/api/request-error";
+import type { ApiClient, ApiRequest, ApiResponse } from "@/domain/ports/api-client";
+
+const TIMEOUT_MS = 10_000;
+
+export type Fetch = (url: string, init?: RequestInit) => Promise<Response>;
+
+function buildHeaders({ body, token, etag }: ApiRequest): Record<string, string> {
+  return {
+    ...(body !== undefined && { "content-type": "application/json" }),
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(etag && { "if-none-match": etag }),
+  };
+}
+
+function parseBody(text: string): unknown {
+  try {
+    return text === "" ? undefined : JSON.parse(text);
+  } catch {
+    throw new RequestError({ kind: "invalidResponse" });
+  }
+}
+
+function convertResponse({ ok, status, headers }: Response, text: string): ApiResponse {
+  const body = parseBody(text);
+  if (ok || status === 304) return { status, body, etag: headers.get("etag") };
+  const { data: errorBody } = errorBodySchema.safeParse(body);
+  throw new RequestError(errorBody ? { kind: "refused", status, ...errorBody } : { kind: "invalidResponse" });
+}
+
+export function createHttpApiClient(baseUrl: string, fetch: Fetch): ApiClient {
+  const getUrl = (path: string): string => `${baseUrl.replace(/\/$/, "")}${path}`;
+
+  async function exchange(request: ApiRequest): Promise<[Response, string]> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+    try {
+      const response = await fetch(getUrl(request.path), {
+        method: request.method,
+        headers: buildHeaders(request),
+        body: JSON.stringify(request.body),
+        signal: controller.signal,
+      });
+      return [response, await response.text()];
+    } catch {
+      throw new RequestError({ kind: controller.signal.aborted ? "timeout" : "offline" });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return { getUrl, send: async (request) => convertResponse(...(await exchange(request))) };
+}
