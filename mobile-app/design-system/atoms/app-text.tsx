@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
+import { useColors } from "@/design-system/theme/theme-context";
+import { type TextVariant, TYPOGRAPHY } from "@/design-system/tokens";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Overrides the variant's own colour. */
+  color?: string;
+}
+
+const HEADER_VARIANTS: readonly TextVariant[] = ["headline", "title", "heading", "subheading"];
+const MUTED_VARIANTS: readonly TextVariant[] = ["secondary", "label", "caption"];
+
+export function AppText({ variant = "body", color, style, ...props }: AppTextProps): ReactElement {
+  const colors = useColors();
+  const isHeader = HEADER_VARIANTS.includes(variant);
+  const defaultColor = MUTED_VARIANTS.includes(variant) ? colors.foregroundTertiary : colors.foreground;
+  return (
+    <Text
+      role={isHeader ? "heading" : undefined}
+      // Headers start large; at 200 % a single word would not fit a small screen.
+      maxFontSizeMultiplier={isHeader ? 1.4 : 2}
+      style={[TYPOGRAPHY[variant], { color: color ?? defaultColor }, style]}
+      {...props}
+    />
+  );
+}

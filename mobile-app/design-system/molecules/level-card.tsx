@@ -1,0 +1,67 @@
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { AppText } from "@/design-system/atoms/app-text";
+import { MetricValue, type MetricValueProps } from "@/design-system/atoms/metric-value";
+import { Stripes } from "@/design-system/atoms/stripes";
+import { useColors } from "@/design-system/theme/theme-context";
+import type { Tone } from "@/design-system/theme/themes";
+import { RADIUS, SPACE, TRANSITION_MS } from "@/design-system/tokens";
+
+interface LevelCardProps extends Omit<MetricValueProps, "color"> {
+  label: string;
+  /** From 0 to 1. Null draws the stripes for missing data. */
+  ratio: number | null;
+  tone: Tone;
+}
+
+function LevelFill({ ratio, tone }: { ratio: number; tone: Tone }): ReactElement {
+  const { fill, accent } = useColors()[tone];
+  const scale = useSharedValue(ratio);
+  useEffect(() => scale.set(withTiming(ratio, { duration: TRANSITION_MS })), [scale, ratio]);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scale.get() }] }));
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.fill,
+        { backgroundColor: fill, borderColor: accent },
+        scaleStyle,
+      ]}
+    />
+  );
+}
+
+/** A card that is filled from the left up to a level. */
+export function LevelCard({ label, ratio, tone, value, unit, size = "main" }: LevelCardProps): ReactElement {
+  const colors = useColors();
+  const isMissing = ratio === null;
+  return (
+    <View
+      accessible
+      aria-label={`${label}, ${value} ${unit}`.trim()}
+      style={[styles.card, { backgroundColor: colors.card }]}
+    >
+      {isMissing ? <Stripes /> : <LevelFill ratio={ratio} tone={tone} />}
+      <View style={styles.content}>
+        <AppText variant="label" color={colors.foregroundSecondary} style={styles.label}>
+          {label}
+        </AppText>
+        <MetricValue
+          value={value}
+          unit={unit}
+          size={size}
+          color={isMissing ? colors.foregroundTertiary : undefined}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.mainCard, overflow: "hidden" },
+  fill: { transformOrigin: "left", borderBottomWidth: 7 },
+  content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.margin, paddingBottom: SPACE.card },
+  // The label can contain a unit such as kWh, whose case matters.
+  label: { textTransform: "none" },
+});

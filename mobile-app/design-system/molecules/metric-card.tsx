@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/design-system/atoms/app-text";
+import { MetricValue, type MetricValueProps } from "@/design-system/atoms/metric-value";
+import { Surface } from "@/design-system/atoms/surface";
+import { useColors } from "@/design-system/theme/theme-context";
+import { SPACE } from "@/design-system/tokens";
+
+interface MetricCardProps extends Omit<MetricValueProps, "color"> {
+  label: string;
+  /** A word at the end of the label line, such as "Stale". */
+  tag?: string;
+  isDimmed?: boolean;
+}
+
+export function MetricCard({
+  label,
+  tag,
+  isDimmed = false,
+  value,
+  unit,
+  size,
+}: MetricCardProps): ReactElement {
+  const colors = useColors();
+  const spokenText = [label, `${value} ${unit}`.trim(), tag].filter(Boolean).join(", ");
+  return (
+    <Surface accessible aria-label={spokenText} style={[styles.card, isDimmed && styles.dimmed]}>
+      <View style={styles.labels}>
+        <AppText variant="label">{label}</AppText>
+        {tag && (
+          <AppText variant="label" color={colors.foreground}>
+            {tag}
+          </AppText>
+        )}
+      </View>
+      <MetricValue
+        value={value}
+        unit={unit}
+        size={size}
+        color={isDimmed ? colors.foregroundTertiary : undefined}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACE.xs },
+  dimmed: { opacity: 0.85 },
+  labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACE.s },
+});
