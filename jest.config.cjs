@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
+  // The same compilation as in Metro, React Compiler included.
+  const caller = { name: "metro", bundler: "metro", platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -21,6 +23,7 @@ function createProject(platform) {
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/mobile-app/$1" },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.ts"],
+    transform: { "\\.[jt]sx?$": ["babel-jest", { caller }], "\\.mjs$": ["babel-jest", { caller }] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
   };
 }

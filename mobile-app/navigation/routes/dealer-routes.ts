@@ -1,0 +1,3 @@
+import { DealersScreen } from "@/screens/dealers/dealers-screen";
+
+export const DEALER_ROUTES = { Dealers: DealersScreen };

@@ -1,0 +1,3 @@
+import { FirmwareUpdateScreen } from "@/screens/firmware/firmware-update-screen";
+
+export const FIRMWARE_ROUTES = { FirmwareUpdate: FirmwareUpdateScreen };

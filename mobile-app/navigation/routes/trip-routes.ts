@@ -1,0 +1,3 @@
+import { TripsScreen } from "@/screens/trips/trips-screen";
+
+export const TRIP_ROUTES = { Trips: TripsScreen };

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function PreferredDealerSection(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
+import { StackPage } from "@/components/common/page";
+import { ModuleIllustration } from "@/components/illustrations/module-illustration";
+import { ModuleList } from "@/components/pairing/module-list";
+import { ScanProblemState } from "@/components/pairing/scan-problem-state";
+import { useServices, useStores } from "@/composition/app-context";
+import { ActionButton, AppText, CodeField, EmptyState, playLightHaptic, useColors } from "@/design-system";
+import { getLinkFailureReason } from "@/domain/module/link-error";
+import type { DiscoveredModule } from "@/domain/ports/module-link";
+import { t } from "@/i18n";
+import { OutboardSection } from "@/screens/pairing/outboard-section";
+import { useModuleScan } from "@/screens/pairing/use-module-scan";
+import { listOutboards } from "@/stores/product-store";
+
+const PAIRING_CODE_LENGTH = 6;
+
+function describePairingError(error: unknown): string {
+  const reason = getLinkFailureReason(error);
+  return t(`pairing.errors.${reason === "wrongCode" || reason === "pairingLocked" ? reason : "failed"}`);
+}
+
+export function PairingForm({ initialProductId }: { initialProductId: string | undefined }): ReactElement {
+  const navigation = useNavigation();
+  const { links, notifier } = useServices();
+  const { connection, products, pairings } = useStores();
+  const colors = useColors();
+  const scan = useModuleScan();
+  const outboards = listOutboards(useStore(products));
+  const pairedOutboards = useStore(pairings, (state) => state.pairedOutboards);
+  const [productId, setProductId] = useState(initialProductId);
+  const [module, setModule] = useState<DiscoveredModule>();
+  const [code, setCode] = useState("");
+  const outboard =
+    outboards.find(({ id }) => id === productId) ??
+    outboards.find((other) => !pairedOutboards.includes(other));
+
+  const pairing = useMutation({
+    mutationFn: (choice: { productId: string; module: DiscoveredModule }) =>
+      connection.pair(choice.productId, choice.module, code),
+    onSuccess() {
+      playLightHaptic();
+      navigation.navigate("Tabs", { screen: "Dashboard" }, { pop: true });
+      void notifier.requestPermission(t("alarms.notificationChannel"));
+    },
+  });
+
+  function changeCode(digits: string): void {
+    setCode(digits);
+    if (pairing.isError) pairing.reset();
+  }
+
+  if (scan.problem) {
+    return (
+      <StackPage title={t("pairing.title")}>
+        <ScanProblemState
+          problem={scan.problem}
+          onRetry={scan.retry}
+          onOpenSettings={links.openAppSettings}
+        />
+      </StackPage>
+    );
+  }
+  if (scan.hasTimedOut && scan.modules.length === 0) {
+    return (
+      <StackPage title={t("pairing.title")}>
+        <EmptyState
+          illustration={<ModuleIllustration />}
+          title={t("pairing.notFound.title")}
+          message={t("pairing.notFound.message")}
+          action={{
+            label: t("pairing.notFound.action"),
+            variant: "tonal",
+            onPress: () => navigation.navigate("Dealers"),
+          }}
+        />
+      </StackPage>
+    );
+  }
+
+  const choice =
+    outboard && module && code.length === PAIRING_CODE_LENGTH ? { productId: outboard.id, module } : null;
+  const submitLabel = outboard
+    ? t("pairing.submitWithModel", { model: outboard.model })
+    : t("pairing.submit");
+  return (
+    <StackPage
+      title={t("pairing.title")}
+      footer={
+        <ActionButton
+          label={submitLabel}
+          isDisabled={!choice}
+          isBusy={pairing.isPending}
+          onPress={() => choice && pairing.mutate(choice)}
+        />
+      }
+    >
+      <AppText color={colors.foregroundSecondary}>{t("pairing.introduction")}</AppText>
+      <OutboardSection outboards={outboards} selectedId={outboard?.id} onSelect={setProductId} />
+      <ModuleList modules={scan.modules} selectedBleId={module?.bleId} onSelect={setModule} />
+      <CodeField
+        label={t("pairing.codeLabel")}
+        hint={t("pairing.codeHint")}
+        error={pairing.error && describePairingError(pairing.error)}
+        digitCount={PAIRING_CODE_LENGTH}
+        value={code}
+        autoComplete="off"
+        onChange={changeCode}
+      />
+    </StackPage>
+  );
+}

@@ -1,0 +1,69 @@
+import type { CatalogModel } from "@leeway/contract/catalog";
+import type { Product } from "@leeway/contract/products";
+import { type ReactElement, useState } from "react";
+import { describeError } from "@/components/common/describe-error";
+import { describeModel, PRODUCT_ICONS } from "@/components/products/product-appearance";
+import { useStores } from "@/composition/app-context";
+import { ActionButton, ListGroup, ListRow, playLightHaptic, SectionLabel, TextField } from "@/design-system";
+import { t } from "@/i18n";
+
+interface ProductForm {
+  fields: ReactElement;
+  submitButton: ReactElement;
+}
+
+/** The form in two parts, because a screen pins the button to its footer and a sheet does not. */
+export function useProductForm(
+  models: readonly CatalogModel[],
+  onAdded: (product: Product) => void,
+): ProductForm {
+  const { products } = useStores();
+  const [model, setModel] = useState<string | null>(null);
+  const [serial, setSerial] = useState("");
+  const [error, setError] = useState<string | null>(null);
+
+  function addProduct(): void {
+    try {
+      onAdded(products.add(model ?? "", serial));
+      playLightHaptic();
+    } catch (cause) {
+      setError(describeError(cause));
+    }
+  }
+
+  function changeForm(nextModel: string | null, nextSerial: string): void {
+    setModel(nextModel);
+    setSerial(nextSerial);
+    setError(null);
+  }
+
+  const fields = (
+    <>
+      <TextField
+        label={t("products.serialLabel")}
+        placeholder={t("products.serialPlaceholder")}
+        hint={t("products.serialHint")}
+        error={error}
+        value={serial}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onChangeText={(text) => changeForm(model, text)}
+      />
+      <SectionLabel>{t("products.model")}</SectionLabel>
+      <ListGroup>
+        {models.map((entry) => (
+          <ListRow
+            key={entry.model}
+            {...PRODUCT_ICONS[entry.kind]}
+            title={entry.model}
+            subtitle={describeModel(entry)}
+            isSelected={entry.model === model}
+            onPress={() => changeForm(entry.model, serial)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+  return { fields, submitButton: <ActionButton label={t("products.add")} onPress={addProduct} /> };
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function WeatherSummaryRow(): ReactElement | null {
+  return null;
+}
