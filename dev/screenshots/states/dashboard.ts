@@ -1,0 +1,115 @@
+import type { AppDriver, ScreenshotState } from "../screenshot-state";
+
+async function cruise(app: AppDriver, throttlePct: number, minuteCount: number): Promise<void> {
+  await app.page.evaluate((value) => preview.boat.setThrottle(value), throttlePct);
+  await app.page.clock.runFor(minuteCount * 60_000);
+}
+
+async function openCharts(app: AppDriver): Promise<void> {
+  await app.connect({ batteryPct: 95 });
+  await app.navigate("Alarms");
+  await cruise(app, 30, 4);
+  await cruise(app, 60, 7);
+  await app.page.evaluate(() => preview.simulator.stopFrames());
+  await cruise(app, 60, 1);
+  await app.page.evaluate(() => preview.simulator.startFrames());
+  await cruise(app, 20, 4);
+  await cruise(app, 42, 14);
+  await app.navigate("Gauges");
+}
+
+export const STATES: ScreenshotState[] = [
+  { name: "dashboard-guest", prepare: (app) => app.continueAsGuest() },
+  { name: "dashboard-under-way", prepare: (app) => app.connect() },
+  {
+    name: "dashboard-under-way-end",
+    async prepare(app) {
+      await app.connect();
+      await app.scrollToEnd();
+    },
+  },
+  {
+    name: "dashboard-idle",
+    async prepare(app) {
+      await app.connect();
+      await app.page.evaluate(() => preview.boat.setThrottle(0));
+      await app.waitForText("Stale");
+    },
+  },
+  {
+    name: "dashboard-critical-alarm",
+    async prepare(app) {
+      await app.connect({ batteryPct: 26 });
+      await app.page.evaluate(() => ["M21", "B12"].map(preview.simulator.raiseAlarm));
+      await app.waitForText("Motor is too hot");
+    },
+  },
+  {
+    name: "dashboard-large-numbers",
+    async prepare(app) {
+      await app.connect();
+      await app.page.evaluate(() =>
+        preview.simulator.overrideFrame({
+          soc: 100,
+          kwh: 120,
+          thr: 100,
+          kw: 0.2,
+          sog: 24,
+          tmp: 104,
+          hrs: 12_345.6,
+        }),
+      );
+      await app.waitForText("12345.6");
+    },
+  },
+  {
+    name: "dashboard-retrying",
+    async prepare(app) {
+      await app.connect();
+      await app.page.evaluate(() => preview.simulator.setInRange(false));
+    },
+  },
+  {
+    name: "dashboard-disconnected",
+    usesClock: true,
+    async prepare(app) {
+      await app.connect();
+      await app.page.evaluate(() => preview.simulator.setInRange(false));
+      await app.page.clock.runFor(125_000);
+    },
+  },
+  {
+    name: "dashboard-bluetooth-off",
+    async prepare(app) {
+      await app.connect({ batteryPct: 12 });
+      await app.page.evaluate(() => preview.simulator.setBluetoothState("poweredOff"));
+      await app.waitForText("Bluetooth is off");
+    },
+  },
+  {
+    name: "dashboard-switch-outboard",
+    async prepare(app) {
+      await app.connect();
+      await app.press("Switch outboard");
+    },
+  },
+  {
+    name: "gauges-empty",
+    async prepare(app) {
+      await app.continueAsGuest();
+      await app.navigate("Gauges");
+    },
+  },
+  {
+    name: "gauges-readout",
+    usesClock: true,
+    async prepare(app) {
+      await openCharts(app);
+      await app.page
+        .getByTestId("chart-plot")
+        .first()
+        .hover({ position: { x: 80, y: 40 } });
+      await app.page.mouse.down();
+    },
+  },
+];

@@ -1,0 +1,55 @@
+import { DEMO_OUTBOARD } from "../../seed/demo-owner";
+import type { AppDriver, ScreenshotState } from "../screenshot-state";
+
+async function openProfile(app: AppDriver): Promise<void> {
+  await app.connect();
+  await app.openTab("Profile");
+}
+
+export const STATES: ScreenshotState[] = [
+  {
+    name: "profile-guest",
+    async prepare(app) {
+      await app.continueAsGuest();
+      await app.openTab("Profile");
+    },
+  },
+  { name: "profile-owner", prepare: openProfile },
+  {
+    name: "profile-long-name-offline",
+    async prepare(app) {
+      await openProfile(app);
+      await app.setOnline(false);
+      await app.page.evaluate(() => {
+        preview.stores.account.update({
+          displayName: "The Honorary Commodore of the Upper Lake Electric Boat Club",
+        });
+        preview.stores.products.add("Leeway Pack", "PK27000412AB");
+      });
+    },
+  },
+  {
+    name: "profile-edit-name",
+    async prepare(app) {
+      await openProfile(app);
+      await app.press("Demo Owner");
+    },
+  },
+  {
+    name: "profile-sign-out",
+    async prepare(app) {
+      await openProfile(app);
+      await app.press("Sign out");
+    },
+  },
+  {
+    name: "profile-add-product-duplicate",
+    async prepare(app) {
+      await openProfile(app);
+      await app.press("Add product");
+      await app.fill("Serial number", DEMO_OUTBOARD.serial);
+      await app.press("Leeway 11");
+      await app.press("Add product");
+    },
+  },
+];

@@ -1,0 +1,41 @@
+import type { AppDriver, ScreenshotState } from "../screenshot-state";
+
+async function requestCode(app: AppDriver, email = "owner@example.com"): Promise<void> {
+  await app.fill("E-mail address", email);
+  await app.press("Send me a code");
+}
+
+export const STATES: ScreenshotState[] = [
+  { name: "sign-in", prepare: async () => {} },
+  { name: "sign-in-invalid-address", prepare: (app) => requestCode(app, "owner@example") },
+  {
+    name: "sign-in-offline",
+    async prepare(app) {
+      await app.setOnline(false);
+      await requestCode(app);
+    },
+  },
+  {
+    name: "sign-in-code",
+    async prepare(app) {
+      await requestCode(app);
+      await app.fill("Code from the e-mail", "4829");
+    },
+  },
+  {
+    name: "sign-in-wrong-code",
+    async prepare(app) {
+      await requestCode(app);
+      await app.fill("Code from the e-mail", "000000");
+      await app.waitForText("not right");
+    },
+  },
+  {
+    name: "sign-in-session-ended",
+    async prepare(app) {
+      await app.connect();
+      app.backend.fakeApi.switches.isUnauthorized = true;
+      await app.page.evaluate(() => preview.stores.sync.synchronize());
+    },
+  },
+];
