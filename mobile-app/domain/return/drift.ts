@@ -8,6 +8,8 @@ import type { SteadyRun, TrackNode } from "./track-graph";
 const DRIFT_GROUP_WIDTH_KMH = 0.5;
 /** The number of legs over which the drift near the boat is averaged. */
 const LOCAL_LEG_COUNT = 10;
+/** Crew and gear change the speed by up to about this share from one outing to the next. */
+const LOAD_SPEED_RATIO = 0.04;
 
 /** The part of the return that has one drift. A positive drift helps. */
 export interface DriftSection {
@@ -75,6 +77,23 @@ function createMeasuredSection(share: number, driftKmh: number): DriftSection {
   return { share, expectedKmh: driftKmh, adverseKmh: Math.min(0, driftKmh) };
 }
 
+/**
+ * A mean drift within the usual effect of load is as likely to keep its sign as to change it, so the
+ * best estimate fades it out. A larger one counts in full, and the adverse drift always does.
+ */
+function predictFromWayOut(predicted: readonly LegDrift[], model: SpeedPowerModel): ReturnDrift {
+  if (predicted.length === 0) return NO_DRIFT;
+  const meanKmh = getMeanDriftKmh(predicted);
+  const loadEffectKmh = LOAD_SPEED_RATIO * predictSpeedKmh(model, model.referencePowerKW);
+  const doubtfulKmh = meanKmh * Math.exp(-0.5 * (meanKmh / loadEffectKmh) ** 2);
+  const sections = groupDrifts(predicted).map(({ share, driftKmh }) => ({
+    share,
+    expectedKmh: driftKmh - doubtfulKmh,
+    adverseKmh: -Math.abs(driftKmh),
+  }));
+  return { sections, source: "way-out" };
+}
+
 export function estimateReturnDrift(
   nodes: readonly TrackNode[],
   legs: readonly ReturnLeg[],
@@ -83,14 +102,7 @@ export function estimateReturnDrift(
 ): ReturnDrift {
   const predicted = predictLegDrifts(legs, model);
   const inboundKmh = measureInboundDriftKmh(nodes, progress.inboundLegCount, model);
-  if (inboundKmh === null) {
-    const sections = groupDrifts(predicted).map(({ share, driftKmh }) => ({
-      share,
-      expectedKmh: driftKmh,
-      adverseKmh: -Math.abs(driftKmh),
-    }));
-    return sections.length > 0 ? { sections, source: "way-out" } : NO_DRIFT;
-  }
+  if (inboundKmh === null) return predictFromWayOut(predicted, model);
   if (progress.heading === "closing" || predicted.length === 0) {
     return { sections: [createMeasuredSection(1, inboundKmh)], source: "way-back" };
   }
