@@ -1,9 +1,21 @@
 import type { Ports } from "@/domain/ports/ports";
 import type { CoreStores } from "@/stores/core-stores";
+import { createMapSettingsStore, type MapSettingsStore } from "@/stores/trips/map-settings-store";
+import { createPlannerStore, type PlannerStore } from "@/stores/trips/planner-store";
+import { createPoiStore, type PoiStore } from "@/stores/trips/poi-store";
+import { createTripStore, type TripStore } from "@/stores/trips/trip-store";
 import type { WeatherStores } from "@/stores/weather/weather-stores";
 
-export type TripStores = object;
+export interface TripStores {
+  trips: TripStore;
+  planner: PlannerStore;
+  pois: PoiStore;
+  mapSettings: MapSettingsStore;
+}
 
-export function createTripStores(_ports: Ports, _stores: CoreStores & WeatherStores): TripStores {
-  return {};
+export function createTripStores(ports: Ports, stores: CoreStores & WeatherStores): TripStores {
+  const mapSettings = createMapSettingsStore(stores.userStorage);
+  const trips = createTripStore(stores, mapSettings, ports.createId);
+  const pois = createPoiStore(stores);
+  return { trips, pois, mapSettings, planner: createPlannerStore(stores.userStorage, trips) };
 }

@@ -1,0 +1,76 @@
+import type { Coordinate } from "@leeway/contract/fields";
+import { LIMITS } from "@leeway/contract/limits";
+import { type Trip, tripCollection } from "@leeway/contract/trips";
+import { createEmitter } from "@/domain/emitter";
+import { getPathLengthKm } from "@/domain/geo/geodesy";
+import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
+import { simplifyPath } from "@/domain/track/simplify-path";
+import { getPlanningBoat } from "@/domain/trips/planning-boat";
+import { estimateTrip } from "@/domain/trips/trip-energy";
+import type { CoreStores } from "@/stores/core-stores";
+import { listOutboards } from "@/stores/product-store";
+import { createSyncedCollection, type SyncedCollection } from "@/stores/sync/synced-collection";
+import type { MapSettingsStore } from "@/stores/trips/map-settings-store";
+
+/** What a plan adds to its path. Without it, a trip is new and uses the model's planning speed. */
+export interface PlanDetails extends Pick<Trip, "estKWh" | "planningSpeedKmh"> {
+  /** The trip to replace. */
+  tripId: string | null;
+}
+
+/** `savePath` and `rename` throw `UserInputError` for an invalid name or a full collection. */
+export interface TripStore extends Omit<SyncedCollection<Trip>, "save"> {
+  /** A path above the waypoint limit is simplified. */
+  savePath(name: string, path: readonly Coordinate[], details?: PlanDetails): Trip;
+  rename(id: string, name: string): void;
+  /** Fires when a path is saved on this phone. */
+  onSavePath(listener: Listener<Trip>): Unsubscribe;
+}
+
+/** Newest first. */
+export function listTrips(trips: ReadonlyMap<string, Trip>): Trip[] {
+  return [...trips.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+export function createTripStore(
+  stores: CoreStores,
+  mapSettings: MapSettingsStore,
+  createId: () => string,
+): TripStore {
+  const trips = createSyncedCollection(stores, tripCollection, (trip) => trip.name);
+  const savedPaths = createEmitter<Trip>();
+
+  function estimateEnergyKWh(distanceKm: number): number {
+    const { model } = getPlanningBoat(
+      listOutboards(stores.products.getState()),
+      stores.pairings.getState().activeOutboard,
+      mapSettings.getState().modelName,
+    );
+    return estimateTrip(distanceKm, model.table, model.planningRow.speedKmh).energyKWh;
+  }
+
+  return {
+    ...trips,
+    onSavePath: savedPaths.subscribe,
+    savePath(name, path, details) {
+      const previous = trips.getState().get(details?.tripId ?? "");
+      const waypoints = simplifyPath(path, LIMITS.pointsPerRoute);
+      const distanceKm = getPathLengthKm(waypoints);
+      const trip = trips.save({
+        id: previous?.id ?? createId(),
+        createdAt: previous?.createdAt ?? new Date().toISOString(),
+        name,
+        waypoints,
+        distanceKm,
+        estKWh: details?.estKWh ?? estimateEnergyKWh(distanceKm),
+        planningSpeedKmh: details?.planningSpeedKmh,
+      });
+      savedPaths.emit(trip);
+      return trip;
+    },
+    rename(id, name) {
+      const trip = trips.getState().get(id);
+      if (trip) trips.save({ ...trip, name });
+    },
+  };
+}
