@@ -1,1 +1,21 @@
-export const places = {} as const;
+export const places = {
+  title: "Find a place",
+  searchLabel: "Town or village",
+  hint: "Type the name of a town. Add a region or country after a comma to narrow it down.",
+  lastUsed: "Last searched",
+  noMatch: "No place called “{{query}}”",
+  noMatchHint: "Check the spelling, or try a town nearby.",
+  credit: "Place names: GeoNames, CC BY 4.0",
+  position: "Your position",
+  usePosition: "Use my position",
+  positionDenied: "Location is off for Leeway. Open settings",
+  typePlace: "Type a place",
+  changePlace: "Change the place, now {{name}}",
+  choosePlace: "Place",
+  locating: "Finding your position",
+  prompts: {
+    undetermined: "Where are you boating?",
+    denied: "Location is off",
+    unavailable: "No position found",
+  },
+} as const;
