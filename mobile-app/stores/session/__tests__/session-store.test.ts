@@ -1,0 +1,135 @@
+import { beforeEach, expect, it, vi } from "vitest";
+import { launchPhone } from "../../../../dev/testing/test-phone";
+
+const listSerials = ({ stores }) => [...stores.products.getState().values()].map(({ serial }) => serial);
+
+async function launchWithProduct() {
+  const phone = await launchPhone();
+  await phone.signIn();
+  phone.stores.products.add("Leeway 6", "AB12CD34");
+  await phone.stores.sync.synchronize();
+  return phone;
+}
+
+async function requestAccount({ server }, token) {
+  return server.fetch("http://localhost/account", { headers: { authorization: `Bearer ${token}` } });
+}
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  return () => vi.useRealTimers();
+});
+
+it("revokes the session on the server at sign-out", async () => {
+  const phone = await launchWithProduct();
+  const token = await phone.ports.secrets.read("session.token");
+
+  await phone.stores.session.signOut();
+  await vi.advanceTimersByTimeAsync(1);
+
+  expect((await requestAccount(phone, token)).status).toBe(401);
+});
+
+it("revokes the session later after signing out offline", async () => {
+  const phone = await launchWithProduct();
+  const token = await phone.ports.secrets.read("session.token");
+  phone.system.setOnline(false);
+  await phone.stores.session.signOut();
+
+  await phone.restart({ isOnline: true });
+  await vi.advanceTimersByTimeAsync(1);
+
+  expect((await requestAccount(phone, token)).status).toBe(401);
+});
+
+it("removes synced data from the phone at sign-out", async () => {
+  const { stores, storage } = await launchWithProduct();
+
+  await stores.session.signOut();
+  await stores.writeQueue.flush();
+
+  expect([...storage.entries.values()].join()).not.toMatch(/AB12CD34|owner@example/);
+});
+
+it("sends a write that was pending at sign-out after the next sign-in", async () => {
+  const phone = await launchWithProduct();
+  phone.system.setOnline(false);
+  phone.stores.products.add("Leeway 3", "PENDING1");
+  await phone.stores.session.signOut();
+  phone.system.setOnline(true);
+
+  await phone.signIn();
+
+  expect(await phone.server.readAsUser("/products")).toMatchObject([
+    { serial: "AB12CD34" },
+    { serial: "PENDING1" },
+  ]);
+});
+
+it("keeps one user's pending write from the next user", async () => {
+  const phone = await launchWithProduct();
+  phone.system.setOnline(false);
+  phone.stores.products.add("Leeway 3", "PENDING1");
+  await phone.stores.session.signOut();
+  phone.system.setOnline(true);
+
+  await phone.signIn("other@example.com");
+
+  expect(listSerials(phone)).toEqual([]);
+  expect(await phone.server.readAsUser("/products", "other@example.com")).toEqual([]);
+});
+
+it("discards a response that arrives after its session has ended", async () => {
+  const phone = await launchWithProduct();
+  const { send } = phone.ports.apiClient;
+  vi.spyOn(phone.ports.apiClient, "send").mockImplementation(async (request) => {
+    const response = await send(request);
+    await new Promise((resolve) => setTimeout(resolve, 5_000));
+    return response;
+  });
+  void phone.stores.sync.synchronize();
+  await vi.advanceTimersByTimeAsync(1_000);
+
+  await phone.stores.session.signOut();
+  await vi.advanceTimersByTimeAsync(10_000);
+
+  expect(listSerials(phone)).toEqual([]);
+});
+
+it("clears the token and keeps pending writes after a 401", async () => {
+  const { server, stores, ports } = await launchWithProduct();
+  server.switches.isUnauthorized = true;
+
+  stores.products.add("Leeway 3", "PENDING1");
+  await stores.sync.synchronize();
+
+  expect(await ports.secrets.read("session.token")).toBeNull();
+  expect(stores.sync.outbox.listEntries()).toHaveLength(1);
+});
+
+it("deletes a token that the keychain kept from an earlier installation", async () => {
+  const { ports } = await launchPhone({ storedEntries: new Map([["keychain/session.token", "old-token"]]) });
+
+  expect(await ports.secrets.read("session.token")).toBeNull();
+});
+
+it("gives a new account the units of the phone's region", async () => {
+  const phone = await launchPhone({ ports: { region: { units: "imperial", uses24HourClock: false } } });
+
+  await phone.signIn();
+
+  expect(await phone.server.readAsUser("/account")).toMatchObject({ units: "imperial" });
+});
+
+it("moves a guest's settings into an existing account and keeps the account's other settings", async () => {
+  const firstPhone = await launchPhone();
+  await firstPhone.signIn();
+  firstPhone.stores.account.update({ displayName: "Skipper" });
+  await firstPhone.stores.sync.synchronize();
+  const phone = await launchPhone({ server: firstPhone.server });
+  phone.stores.account.update({ units: "nautical" });
+
+  await phone.signIn();
+
+  expect(phone.stores.account.getState()).toMatchObject({ displayName: "Skipper", units: "nautical" });
+});

@@ -1,0 +1,114 @@
+import { beforeEach, expect, it, vi } from "vitest";
+import { listRefusedEntries } from "@/stores/sync/outbox";
+import { buildTrip } from "../../../../dev/testing/records";
+import { launchPhone } from "../../../../dev/testing/test-phone";
+
+async function launchSignedIn(server?) {
+  const phone = await launchPhone({ server });
+  await phone.signIn();
+  return phone;
+}
+
+/** The phone's product is refused, because another phone has added the same serial. */
+async function launchWithRefusedProduct() {
+  const phone = await launchSignedIn();
+  const otherPhone = await launchSignedIn(phone.server);
+  const acceptedProduct = otherPhone.stores.products.add("Leeway 6", "AB12CD34");
+  await otherPhone.stores.sync.synchronize();
+  const refusedProduct = phone.stores.products.add("Leeway 6", "AB12CD34");
+  await phone.stores.sync.synchronize();
+  return { ...phone, acceptedProduct, refusedProduct };
+}
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  return () => vi.useRealTimers();
+});
+
+it("retries by itself after a server failure", async () => {
+  const { server, stores } = await launchSignedIn();
+  server.switches.isFailing = true;
+  stores.trips.save(buildTrip());
+  await vi.advanceTimersByTimeAsync(1_000);
+  server.switches.isFailing = false;
+
+  await vi.advanceTimersByTimeAsync(5_000);
+
+  expect(await server.readAsUser("/trips")).toHaveLength(1);
+});
+
+it("sends only the last of several offline edits", async () => {
+  const { server, stores, system } = await launchSignedIn();
+  const trip = buildTrip();
+  system.setOnline(false);
+  for (const name of ["One", "Two", "Three"]) stores.trips.save({ ...trip, name });
+
+  system.setOnline(true);
+  await stores.sync.synchronize();
+
+  expect(server.requests.filter((request) => request.startsWith("PUT"))).toHaveLength(1);
+  expect(await server.readAsUser("/trips")).toMatchObject([{ name: "Three" }]);
+});
+
+it("keeps an edit that is made during a refresh", async () => {
+  const { server, stores } = await launchSignedIn();
+  const trip = stores.trips.save(buildTrip());
+  await vi.advanceTimersByTimeAsync(1);
+  server.switches.delayMs = 2_000;
+  void stores.sync.synchronize();
+  await vi.advanceTimersByTimeAsync(1_000);
+
+  stores.trips.save({ ...trip, name: "Edited" });
+  await vi.advanceTimersByTimeAsync(1_500);
+
+  expect(stores.trips.getState().get(trip.id).name).toBe("Edited");
+});
+
+it("lets an edit win after the phone's clock moved backwards", async () => {
+  const { server, stores } = await launchSignedIn();
+  const trip = stores.trips.save(buildTrip());
+  await stores.sync.synchronize();
+  vi.setSystemTime(Date.now() - 3_600_000);
+
+  stores.trips.save({ ...trip, name: "Edited" });
+  await stores.sync.synchronize();
+
+  expect(await server.readAsUser("/trips")).toMatchObject([{ name: "Edited" }]);
+});
+
+it("keeps a refused record on the phone with the server's message", async () => {
+  const { stores, refusedProduct } = await launchWithRefusedProduct();
+
+  expect(stores.products.getState().has(refusedProduct.id)).toBe(true);
+  expect(listRefusedEntries(stores.sync.outbox.getState())).toMatchObject([
+    { refusalMessage: "Already added" },
+  ]);
+});
+
+it("sends other writes past a refused one", async () => {
+  const { stores, server } = await launchWithRefusedProduct();
+
+  stores.trips.save(buildTrip());
+  await stores.sync.synchronize();
+
+  expect(await server.readAsUser("/trips")).toHaveLength(1);
+});
+
+it("returns to the server's list when a refused write is discarded", async () => {
+  const { stores, acceptedProduct } = await launchWithRefusedProduct();
+
+  stores.sync.discardRefused(stores.sync.outbox.listEntries()[0]);
+  await stores.sync.synchronize();
+
+  expect([...stores.products.getState().keys()]).toEqual([acceptedProduct.id]);
+});
+
+it("moves a guest's records into the account", async () => {
+  const phone = await launchPhone();
+  phone.stores.session.continueAsGuest();
+  phone.stores.trips.save(buildTrip({ name: "As a guest" }));
+
+  await phone.signIn();
+
+  expect(await phone.server.readAsUser("/trips")).toMatchObject([{ name: "As a guest" }]);
+});
