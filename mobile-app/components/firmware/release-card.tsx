@@ -1,0 +1,75 @@
+import type { FirmwareRelease } from "@leeway/contract/firmware";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionButton, AppText, Icon, MetricValue, SPACE, Surface, useColors } from "@/design-system";
+import { t } from "@/i18n";
+
+interface ReleaseCardProps {
+  release: FirmwareRelease;
+  imageStatus: "missing" | "downloading" | "saved";
+  onDownload(): void;
+}
+
+function formatSize(sizeBytes: number): string {
+  const sizeKB = Math.ceil(sizeBytes / 1_000);
+  return sizeKB < 1_000
+    ? t("firmware.release.kilobytes", { value: sizeKB })
+    : t("firmware.release.megabytes", { value: (sizeKB / 1_000).toFixed(1) });
+}
+
+export function ReleaseCard({ release, imageStatus, onDownload }: ReleaseCardProps): ReactElement {
+  const colors = useColors();
+  const changes = new Set(
+    release.releaseNotes
+      .split("\n")
+      .map((line) => line.trim())
+      .filter(Boolean),
+  );
+  return (
+    <Surface isMain tone="water" style={styles.card}>
+      <View accessible>
+        <AppText variant="label" color={colors.foregroundSecondary}>
+          {t("firmware.release.label", { target: t(`firmware.targets.${release.target}`) })}
+        </AppText>
+        <MetricValue value={release.version} unit="" size="large" />
+      </View>
+      <View style={styles.changes}>
+        {[...changes].map((change) => (
+          <View key={change} style={styles.line}>
+            <AppText aria-hidden variant="secondary" color={colors.water.accent}>
+              •
+            </AppText>
+            <AppText variant="secondary" color={colors.foreground} style={styles.text}>
+              {change}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {imageStatus === "saved" ? (
+        <View style={[styles.line, styles.saved]}>
+          <Icon name="offline-pin" color={colors.water.accent} />
+          <AppText variant="tag" style={styles.text}>
+            {t("firmware.release.saved")}
+          </AppText>
+        </View>
+      ) : (
+        <ActionButton
+          isCompact
+          variant="secondary"
+          icon="download"
+          label={t("firmware.release.download", { size: formatSize(release.sizeBytes) })}
+          isBusy={imageStatus === "downloading"}
+          onPress={onDownload}
+        />
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.gap },
+  changes: { gap: SPACE.xs },
+  line: { flexDirection: "row", gap: SPACE.s },
+  saved: { alignItems: "center" },
+  text: { flex: 1 },
+});
