@@ -1,1 +1,61 @@
-export const logbook = {} as const;
+export const logbook = {
+  title: "Logbook",
+  empty: {
+    title: "No outings yet",
+    message: "Leeway records each outing by itself as soon as you are under way.",
+    unpairedMessage: "Connect your outboard, and Leeway records each outing by itself.",
+  },
+  recording: { title: "Recording an outing", detail: "Started at {{time}}" },
+  full: {
+    title: "The logbook is full",
+    detail: "Delete an older outing to make room. Waiting to be added: {{count}}.",
+  },
+  season: { label: "Season {{year}}", choice: "Season", earlier: "Earlier season", later: "Later season" },
+  figures: {
+    outings: "Outings",
+    distance: "Distance",
+    time: "Time",
+    energy: "Energy",
+    consumption: "Consumption",
+    underPower: "Under power",
+    topSpeed: "Top speed",
+  },
+  hasAlarms: "With alarms",
+  entry: {
+    name: "Outing on {{date}}",
+    missingTitle: "This outing is gone",
+    missingMessage: "It was deleted on this or another phone.",
+    start: "Start",
+    end: "End",
+    noTrack: "No track was recorded",
+    noTrackDetail: "Your phone had no position during this outing.",
+    gaps: "Dashed parts of the track were not recorded.",
+    less: "{{difference}} less energy than usual",
+    more: "{{difference}} more energy than usual",
+    usual: "The usual amount of energy",
+    comparison: "Compared with this boat at the same speed",
+    alarms: "Alarms",
+    export: "Export as GPX",
+    saveTrip: "Save as a trip",
+    tripName: "Trip name",
+    tripSaved: "Saved to your trips",
+    delete: "Delete outing",
+    deleteTitle: "Delete this outing?",
+    deleteMessage:
+      "It is removed from the logbook on all your phones, and no longer counts for your boat's curve.",
+  },
+  curve: {
+    title: "Your boat's range",
+    chartLabel: "Range on a full battery, in {{unit}}",
+    boat: "Your boat",
+    table: "Model table (dotted)",
+    comparison:
+      "At {{speed}} your boat goes {{boatRange}}; the model table says {{tableRange}}. Round trips measured: {{count}}.",
+    learning:
+      "Leeway learns your boat's own curve from round trips. About five steady minutes each way are enough.",
+    reset: "Reset the curve",
+    resetTitle: "Reset your boat's curve?",
+    resetMessage:
+      "Do this after a change of boat or propeller. Leeway learns again from your next round trip and cannot allow for current until then. Your logbook stays.",
+  },
+} as const;

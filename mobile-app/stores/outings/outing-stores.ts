@@ -1,10 +1,60 @@
-import type { Position } from "@/domain/geo/position";
 import type { Ports } from "@/domain/ports/ports";
+import type { Unsubscribe } from "@/domain/ports/subscription";
+import { createFormatter, type Formatter } from "@/domain/units/formatter";
 import type { CoreStores } from "@/stores/core-stores";
+import {
+  type BackgroundTrackStore,
+  createBackgroundTrackStore,
+} from "@/stores/outings/background-track-store";
+import { type BoatCurveStore, createBoatCurveStore } from "@/stores/outings/boat-curve-store";
+import { createLogbookStore, type LogbookStore } from "@/stores/outings/logbook-store";
+import { createOutingAlerts, type OutingAlerts } from "@/stores/outings/outing-alerts";
+import { createOutingContextStore } from "@/stores/outings/outing-context";
+import { createRecordingStore, type RecordingStore } from "@/stores/outings/recording-store";
+import { createTrackingStore, type TrackingStore } from "@/stores/outings/tracking-store";
 import type { TripStores } from "@/stores/trips/trip-stores";
 
-export type OutingStores = { tracking: { handleBackgroundPositions(positions: Position[]): Promise<void> } };
+export interface OutingStores {
+  logbook: LogbookStore;
+  boatCurves: BoatCurveStore;
+  recording: RecordingStore;
+  backgroundTrack: BackgroundTrackStore;
+  tracking: TrackingStore;
+  outingAlerts: OutingAlerts;
+}
 
-export function createOutingStores(_ports: Ports, _stores: CoreStores & TripStores): OutingStores {
-  return { tracking: { handleBackgroundPositions: async () => {} } };
+/** The GPS runs from the connection on, so that the start of an outing is known. */
+function watchPositionWhileAboard({ connection, location }: CoreStores, recording: RecordingStore): void {
+  let stopWatch: Unsubscribe | undefined;
+
+  function updateWatch(): void {
+    if (connection.getState().status === "connected" || recording.getState().outing) {
+      stopWatch ??= location.watch();
+    } else {
+      stopWatch?.();
+      stopWatch = undefined;
+    }
+  }
+
+  connection.subscribe(updateWatch);
+  recording.subscribe(updateWatch);
+}
+
+export function createOutingStores(ports: Ports, stores: CoreStores & TripStores): OutingStores {
+  const getFormatter = (): Formatter =>
+    createFormatter(stores.account.getState().units, ports.region.uses24HourClock);
+  const logbook = createLogbookStore(stores, getFormatter);
+  const boatCurves = createBoatCurveStore(stores.products, logbook);
+  const context = createOutingContextStore(ports.createId, { ...stores, logbook, boatCurves });
+  const recording = createRecordingStore(ports.files, { ...stores, logbook, context });
+  const backgroundTrack = createBackgroundTrackStore(ports.files, stores);
+  const tracking = createTrackingStore(ports, { ...stores, recording, backgroundTrack });
+  const outingAlerts = createOutingAlerts(ports.notifier, { ...stores, recording, tracking, getFormatter });
+
+  watchPositionWhileAboard(stores, recording);
+  recording.onEvent(({ kind }) => {
+    if (kind === "reconnect-needed") stores.connection.reconnect();
+  });
+
+  return { logbook, boatCurves, recording, backgroundTrack, tracking, outingAlerts };
 }

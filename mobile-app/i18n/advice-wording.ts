@@ -1,0 +1,63 @@
+import type { Advice } from "@/domain/return/advice";
+import type { ReturnFigures } from "@/domain/return/return-estimate";
+import { MS_PER_MINUTE } from "@/domain/units/conversions";
+import type { Formatter } from "@/domain/units/formatter";
+import { t } from "@/i18n";
+
+function describeTimeUntilTurn(minutesUntilTurn: number, formatter: Formatter): string {
+  return formatter.formatInterval(Math.max(1, minutesUntilTurn) * MS_PER_MINUTE);
+}
+
+/** The same words on the Dashboard card and in a notification. */
+export function getAdviceWording(
+  advice: Advice,
+  figures: ReturnFigures,
+  formatter: Formatter,
+): { title: string; detail: string } {
+  const distance = t(`returnAdvice.distance.${figures.basis}`, {
+    distance: formatter.formatDistance(figures.distanceKm).text,
+  });
+  if (advice.kind === "enough") {
+    const level = formatter.formatEnergy(figures.remainingKWh - figures.requiredKWh).text;
+    const detail =
+      advice.minutesUntilTurn === null
+        ? t("returnAdvice.advice.enough.inbound", { distance, level })
+        : t("returnAdvice.advice.enough.outbound", {
+            distance,
+            time: describeTimeUntilTurn(advice.minutesUntilTurn, formatter),
+          });
+    return { title: t("returnAdvice.advice.enough.title"), detail };
+  }
+  if (advice.kind === "turn-soon") {
+    const time = describeTimeUntilTurn(advice.minutesUntilTurn, formatter);
+    return {
+      title: t("returnAdvice.advice.turnSoon.title"),
+      detail: t("returnAdvice.advice.turnSoon.detail", { distance, time }),
+    };
+  }
+
+  const speed = formatter.formatSpeed(advice.speed.speedKmh).text;
+  const throttle = formatter.formatPercent(advice.speed.throttlePct).text;
+  switch (advice.kind) {
+    case "turn-now":
+      return {
+        title: t("returnAdvice.advice.turnNow.title"),
+        detail: t("returnAdvice.advice.turnNow.detail", { distance, speed, throttle }),
+      };
+    case "change-speed":
+      return {
+        title: t(`returnAdvice.advice.changeSpeed.${advice.direction}`, { speed }),
+        detail: t(`returnAdvice.advice.changeSpeed.${figures.isHeadingBack ? "inbound" : "outbound"}`, {
+          distance,
+          throttle,
+        }),
+      };
+    case "not-enough":
+      return {
+        title: t("returnAdvice.advice.notEnough.title"),
+        detail: advice.isReachableOnReserve
+          ? t("returnAdvice.advice.notEnough.onReserve", { speed })
+          : t("returnAdvice.advice.notEnough.beyondReserve"),
+      };
+  }
+}

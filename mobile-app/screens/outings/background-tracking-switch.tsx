@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useFormatter } from "@/components/common/formatter-context";
+import { useStores } from "@/composition/app-context";
+import { ListGroup, ListRow, RoundButton, SPACE, SwitchRow } from "@/design-system";
+import { getPathLengthKm } from "@/domain/geo/geodesy";
+import { t } from "@/i18n";
+import { BatteryWarning, TrackingProblemNotice } from "@/screens/outings/tracking-consent";
+import { MIN_PHONE_BATTERY_PCT } from "@/stores/outings/tracking-store";
+
+function RecordedTrackRow(): ReactElement {
+  const { backgroundTrack } = useStores();
+  const formatter = useFormatter();
+  const points = useStore(backgroundTrack, (track) => track.points);
+  const { hasSaveFailed } = useStore(backgroundTrack.saveStatus);
+  return (
+    <ListRow
+      icon="timeline"
+      title={t("tracking.track.title")}
+      subtitle={
+        hasSaveFailed ? t("tracking.track.notSaved") : formatter.formatDistance(getPathLengthKm(points)).text
+      }
+      control={
+        <RoundButton
+          icon="delete-outline"
+          variant="tonal"
+          label={t("tracking.track.clear")}
+          onPress={backgroundTrack.clear}
+        />
+      }
+    />
+  );
+}
+
+/** A card of its own. The battery warning is inline, because the switch also sits inside a sheet. */
+export function BackgroundTrackingSwitch({ isOffered = false }: { isOffered?: boolean }): ReactElement {
+  const { tracking, backgroundTrack } = useStores();
+  const isOn = useStore(tracking, ({ status }) => status === "on");
+  const hasTrack = useStore(backgroundTrack, ({ points }) => points.length > 1);
+  const [isWarningOpen, setIsWarningOpen] = useState(isOffered);
+  return (
+    <View style={styles.stack}>
+      <ListGroup>
+        <SwitchRow
+          icon="my-location"
+          tone="water"
+          title={t("tracking.title")}
+          subtitle={
+            isOn ? t("tracking.onHint", { minLevelPct: MIN_PHONE_BATTERY_PCT }) : t("tracking.offHint")
+          }
+          isOn={isOn}
+          onChange={() => (isOn ? tracking.stop() : setIsWarningOpen(!isWarningOpen))}
+        />
+        {hasTrack && <RecordedTrackRow />}
+      </ListGroup>
+      {isWarningOpen ? <BatteryWarning onClose={() => setIsWarningOpen(false)} /> : <TrackingProblemNotice />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: SPACE.gap } });

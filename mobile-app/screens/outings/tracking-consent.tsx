@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useServices, useStores } from "@/composition/app-context";
+import {
+  ActionButton,
+  AppText,
+  Columns,
+  Icon,
+  Notice,
+  SPACE,
+  Surface,
+  useAnnouncement,
+  useColors,
+} from "@/design-system";
+import { t } from "@/i18n";
+import { MIN_PHONE_BATTERY_PCT } from "@/stores/outings/tracking-store";
+
+const LIMIT = { minLevelPct: MIN_PHONE_BATTERY_PCT };
+
+/** Why tracking is off or cannot warn, and the way to the setting that fixes it. */
+export function TrackingProblemNotice(): ReactElement | null {
+  const { links } = useServices();
+  const state = useStore(useStores().tracking);
+  const settingsAction = { label: t("tracking.settings"), onPress: links.openAppSettings };
+  if (state.status === "on" && !state.canNotify) {
+    const { title, body } = t("tracking.notificationsOff", { returnObjects: true });
+    return (
+      <Notice tone="warning" icon="notifications-off" title={title} detail={body} action={settingsAction} />
+    );
+  }
+  if (state.status !== "off" || !state.problem) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={state.problem === "lowBattery" ? "battery-alert" : "location-off"}
+      title={t(`tracking.problems.${state.problem}.title`)}
+      detail={t(`tracking.problems.${state.problem}.body`, LIMIT)}
+      action={state.problem === "permissionDenied" ? settingsAction : undefined}
+    />
+  );
+}
+
+/** Comes before the permission request. `onClose` is called for either answer, once it has taken effect. */
+export function BatteryWarning({ onClose }: { onClose(): void }): ReactElement {
+  const { tracking } = useStores();
+  const colors = useColors();
+  const isStarting = useStore(tracking, ({ status }) => status === "starting");
+  useAnnouncement(t("tracking.warning.title"));
+  return (
+    <Surface tone="warning" style={styles.card}>
+      <View style={styles.titleRow}>
+        <Icon name="battery-alert" size={26} color={colors.warning.accent} />
+        <AppText variant="button" style={styles.title}>
+          {t("tracking.warning.title")}
+        </AppText>
+      </View>
+      <AppText variant="secondary" color={colors.foregroundSecondary}>
+        {t("tracking.warning.message", LIMIT)}
+      </AppText>
+      <Columns>
+        <ActionButton isCompact variant="secondary" label={t("tracking.warning.cancel")} onPress={onClose} />
+        <ActionButton
+          isCompact
+          isBusy={isStarting}
+          label={t("tracking.warning.confirm")}
+          onPress={() => tracking.start().then(onClose)}
+        />
+      </Columns>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.gap },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACE.s },
+  title: { flex: 1 },
+});
