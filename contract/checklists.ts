@@ -3,7 +3,15 @@ import { createTextSchema, idSchema, nameSchema, timestampSchema } from "./field
 import { LIMITS } from "./limits";
 import { type SyncedCollectionDefinition, syncedRecordSchema } from "./sync";
 
-export const checklistItemTextSchema = createTextSchema(200, "Enter the item.");
+export const MAX_ITEM_TEXT_LENGTH = 200;
+
+/** JSON takes six bytes for each of these, so a full list of them would exceed `LIMITS.requestBytes`. */
+const CONTROL_CHARACTER = /(?![\t\n\r])\p{Cc}/u;
+
+const checklistItemTextSchema = createTextSchema(MAX_ITEM_TEXT_LENGTH, "Enter the item.").refine(
+  (text) => !CONTROL_CHARACTER.test(text),
+  "Remove the unsupported characters.",
+);
 
 const checklistItemSchema = z.object({
   id: idSchema,

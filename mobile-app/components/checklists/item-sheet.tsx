@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from "react";
+import { describeError } from "@/components/common/describe-error";
+import { Sheet } from "@/components/common/sheet";
+import { ActionButton, Columns, TextField } from "@/design-system";
+import { t } from "@/i18n";
+
+interface ItemSheetProps {
+  savedText: string;
+  index: number;
+  itemCount: number;
+  /** If it throws, the sheet stays open and shows the error beside the field. */
+  onSave(text: string): void;
+  onMove(toIndex: number): void;
+  onDelete(): void;
+  onClose(): void;
+}
+
+/** Every action of an item, none of which needs dragging. */
+export function ItemSheet({
+  savedText,
+  index,
+  itemCount,
+  onSave,
+  onMove,
+  onDelete,
+  onClose,
+}: ItemSheetProps): ReactElement {
+  const [draft, setDraft] = useState<{ text: string; error?: string }>({ text: savedText });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function saveDraft(): void {
+    try {
+      onSave(draft.text);
+      onClose();
+    } catch (cause) {
+      setDraft({ text: draft.text, error: describeError(cause) });
+    }
+  }
+
+  if (isConfirmingDiscard) {
+    const resumeEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Sheet title={t("checklists.discard.title")} onClose={resumeEditing}>
+        <ActionButton label={t("checklists.discard.confirm")} variant="danger" onPress={onClose} />
+        <ActionButton label={t("checklists.discard.cancel")} variant="secondary" onPress={resumeEditing} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t("checklists.item.title")}
+      onClose={draft.text === savedText ? onClose : () => setIsConfirmingDiscard(true)}
+    >
+      <TextField
+        label={t("checklists.item.label")}
+        value={draft.text}
+        error={draft.error}
+        hint={t("checklists.item.position", { position: index + 1, itemCount })}
+        enterKeyHint="done"
+        onChangeText={(text) => setDraft({ text })}
+        onSubmitEditing={saveDraft}
+      />
+      <Columns>
+        <ActionButton
+          isCompact
+          variant="secondary"
+          icon="arrow-upward"
+          label={t("checklists.item.moveUp")}
+          isDisabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <ActionButton
+          isCompact
+          variant="secondary"
+          icon="arrow-downward"
+          label={t("checklists.item.moveDown")}
+          isDisabled={index === itemCount - 1}
+          onPress={() => onMove(index + 1)}
+        />
+      </Columns>
+      <ActionButton
+        isCompact
+        variant="secondary"
+        icon="delete-outline"
+        label={t("checklists.item.delete")}
+        onPress={onDelete}
+      />
+      <ActionButton label={t("common.save")} onPress={saveDraft} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ChecklistTemplate } from "@leeway/contract/checklists";
+import { isSameDay } from "date-fns/isSameDay";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
+import { describeInstant } from "@/components/common/describe-instant";
+import { useFormatter } from "@/components/common/formatter-context";
+import { useNow } from "@/components/common/use-now";
+import { useStores } from "@/composition/app-context";
+import { ActionButton, LevelCard, Notice, RoundButton, SPACE } from "@/design-system";
+import { isFullyChecked, listCheckedIds } from "@/domain/checklists/checklist-runs";
+import { MS_PER_MINUTE } from "@/domain/units/conversions";
+import { t } from "@/i18n";
+
+interface RunProgressProps {
+  template: ChecklistTemplate;
+  /** Saves a run that is fully checked but still open: the history was full, or the last open item was deleted. */
+  onSave(): void;
+}
+
+export function RunProgress({ template: { id, items }, onSave }: RunProgressProps): ReactElement {
+  const { activeChecklistRuns } = useStores();
+  const formatter = useFormatter();
+  const nowMs = useNow(MS_PER_MINUTE);
+  const run = useStore(activeChecklistRuns, (runs) => runs.get(id));
+  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
+  const checkedCount = listCheckedIds(items, run).length;
+
+  return (
+    <View style={styles.stack}>
+      <LevelCard
+        tone="energy"
+        size="large"
+        label={t("checklists.run.checked")}
+        value={String(checkedCount)}
+        unit={t("checklists.run.total", { itemCount: items.length })}
+        ratio={checkedCount / items.length}
+      />
+      {run && (
+        <View style={styles.restart}>
+          <RoundButton
+            icon="restart-alt"
+            variant="tonal"
+            label={t("checklists.run.restart")}
+            onPress={() => setIsConfirmingRestart(true)}
+          />
+        </View>
+      )}
+      {run && !isSameDay(run.startedAt, nowMs) && (
+        <Notice
+          tone="warning"
+          icon="schedule"
+          title={t("checklists.run.recheck")}
+          detail={describeInstant(formatter, run.startedAt, nowMs)}
+          onPress={() => setIsConfirmingRestart(true)}
+        />
+      )}
+      {isFullyChecked(items, run) && <ActionButton label={t("checklists.run.save")} onPress={onSave} />}
+      {isConfirmingRestart && (
+        <ConfirmationSheet
+          title={t("checklists.run.restartTitle")}
+          message={t("checklists.run.restartMessage")}
+          confirmLabel={t("checklists.run.restart")}
+          onConfirm={() => activeChecklistRuns.remove(id)}
+          onClose={() => setIsConfirmingRestart(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.gap, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.gap },
+  restart: { position: "absolute", top: SPACE.card, right: SPACE.margin + SPACE.card },
+});
