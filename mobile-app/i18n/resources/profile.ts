@@ -14,6 +14,9 @@ export const profile = {
   unitNames: { metric: "Metric", imperial: "Imperial", nautical: "Nautical" },
   theme: "Theme",
   themeNames: { system: "Auto", day: "Day", dark: "Dark", night: "Night" },
+  support: "Updates and support",
+  firmware: "Firmware update",
+  firmwareHint: "Control and connection modules",
   account: "Account",
   signOut: {
     action: "Sign out",

@@ -6,6 +6,8 @@ export const signIn = {
   emailLabel: "E-mail address",
   emailPlaceholder: "you@example.com",
   sendCode: "Send me a code",
+  usePasskey: "Use a passkey",
+  passkeyFailed: "This phone has no passkey that it can use for Leeway. Sign in with an e-mail code.",
   continueAsGuest: "Continue as guest",
   backToApp: "Not now",
   code: {

@@ -4,13 +4,15 @@ import { useStore } from "zustand";
 import { TabPage } from "@/components/common/page";
 import { AccountIllustration } from "@/components/illustrations/account-illustration";
 import { useStores } from "@/composition/app-context";
-import { EmptyState, ListGroup, Notice, SectionLabel } from "@/design-system";
+import { EmptyState, Notice } from "@/design-system";
 import { t } from "@/i18n";
+import { PasskeyOffer } from "@/screens/account/passkey-offer";
 import { PreferredDealerSection } from "@/screens/dealers/preferred-dealer-section";
+import { AccountSection } from "@/screens/profile/account-section";
 import { DisplaySettings } from "@/screens/profile/display-settings";
 import { IdentityCard } from "@/screens/profile/identity-card";
 import { ProductList } from "@/screens/profile/product-list";
-import { SignOutRow } from "@/screens/profile/sign-out-row";
+import { SupportSection } from "@/screens/profile/support-section";
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
@@ -27,6 +29,7 @@ export function ProfileScreen(): ReactElement {
           action={signInAction}
         />
         <PreferredDealerSection />
+        <SupportSection />
         <DisplaySettings />
       </TabPage>
     );
@@ -44,13 +47,12 @@ export function ProfileScreen(): ReactElement {
         />
       )}
       <IdentityCard email={session.email} />
+      {session.status === "signedIn" && <PasskeyOffer />}
       <ProductList />
       <PreferredDealerSection />
+      <SupportSection />
       <DisplaySettings />
-      <SectionLabel>{t("profile.account")}</SectionLabel>
-      <ListGroup>
-        <SignOutRow />
-      </ListGroup>
+      <AccountSection />
     </TabPage>
   );
 }

@@ -10,6 +10,7 @@ import { useStores } from "@/composition/app-context";
 import { ActionButton, Notice, ScreenLayout, SPACE, TextField } from "@/design-system";
 import { parseUserInput } from "@/domain/user-input-error";
 import { t } from "@/i18n";
+import { PasskeyButton } from "@/screens/sign-in/passkey-button";
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -55,6 +56,7 @@ export function SignInScreen(): ReactElement {
           isBusy={codeRequest.isPending}
           onPress={codeRequest.mutate}
         />
+        <PasskeyButton />
         {sessionState.status === "signedOut" ? (
           <ActionButton
             label={t("signIn.continueAsGuest")}
