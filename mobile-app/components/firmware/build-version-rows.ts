@@ -1,7 +1,7 @@
 import { firmwareTargetSchema } from "@leeway/contract/firmware";
 import type { Product } from "@leeway/contract/products";
 import type { VersionRow } from "@/components/firmware/version-list";
-import { type FirmwareUpdate, VERSION_FIELDS } from "@/domain/firmware/available-updates";
+import { type FirmwareUpdate, getInstalledVersion } from "@/domain/firmware/available-updates";
 import type { FirmwareJob } from "@/domain/firmware/firmware-job";
 
 /** `updates` is null until the releases have been loaded once. */
@@ -11,7 +11,7 @@ export function buildVersionRows(
   runningJob?: FirmwareJob,
 ): VersionRow[] {
   return firmwareTargetSchema.options.map((target) => {
-    const row = { target, installedVersion: outboard[VERSION_FIELDS[target]] };
+    const row = { target, installedVersion: getInstalledVersion(outboard, target) };
     if (runningJob?.target === target) return { ...row, status: "updating", newVersion: runningJob.toVer };
     const update = updates?.find(({ release }) => release.target === target);
     if (update) return { ...row, status: "available", newVersion: update.release.version };

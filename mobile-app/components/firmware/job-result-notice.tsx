@@ -10,13 +10,13 @@ interface JobResultNoticeProps {
 }
 
 function describeResult({ job, onDismiss }: JobResultNoticeProps): NoticeProps {
-  const target = t(`firmware.targets.${job.target}`);
   if (job.state === "failed") {
     const reason = t(`firmware.failures.${job.error}`);
-    const detail = t("firmware.result.failed.detail", { reason, target, version: job.fromVer });
+    const detail = t("firmware.result.failed.detail", { reason });
     return { tone: "danger", icon: "error", title: t("firmware.result.failed.title"), detail };
   }
   if (job.state === "done") {
+    const target = t(`firmware.targets.${job.target}`);
     const detail = t("firmware.result.done.detail", { target, version: job.toVer });
     return { tone: "energy", icon: "check-circle", title: t("firmware.result.done.title"), detail };
   }

@@ -1,13 +1,8 @@
+import { versionSchema } from "@leeway/contract/fields";
 import { type FirmwareRelease, isNewerVersion } from "@leeway/contract/firmware";
 import type { FirmwareTarget } from "@/domain/ports/module-link";
 
-export const VERSION_FIELDS = { control: "controlFw", module: "moduleFw" } as const satisfies Record<
-  FirmwareTarget,
-  string
->;
-
-interface Outboard {
-  model: string;
+interface InstalledVersions {
   controlFw: string | null;
   moduleFw: string | null;
 }
@@ -17,13 +12,21 @@ export interface FirmwareUpdate {
   installedVersion: string;
 }
 
+/** Null if the version is unknown, or in a format that cannot be compared. */
+export function getInstalledVersion(
+  { controlFw, moduleFw }: InstalledVersions,
+  target: FirmwareTarget,
+): string | null {
+  return versionSchema.safeParse(target === "control" ? controlFw : moduleFw).data ?? null;
+}
+
 /** Leaves out another model's image and any downgrade, which an unknown installed version cannot rule out. */
 export function listAvailableUpdates(
-  outboard: Outboard,
+  outboard: InstalledVersions & { model: string },
   releases: readonly FirmwareRelease[],
 ): FirmwareUpdate[] {
   return releases.flatMap((release) => {
-    const installedVersion = outboard[VERSION_FIELDS[release.target]];
+    const installedVersion = getInstalledVersion(outboard, release.target);
     if (installedVersion === null || !release.models.includes(outboard.model)) return [];
     return isNewerVersion(release.version, installedVersion) ? { release, installedVersion } : [];
   });

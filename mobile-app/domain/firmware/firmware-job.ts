@@ -1,6 +1,6 @@
 import { firmwareTargetSchema } from "@leeway/contract/firmware";
 import * as z from "zod";
-import { VERSION_FIELDS } from "@/domain/firmware/available-updates";
+import { getInstalledVersion } from "@/domain/firmware/available-updates";
 import { FIRMWARE_FAILURES, type FirmwareFailure } from "@/domain/firmware/firmware-failure";
 import type { ModuleInfo } from "@/domain/ports/module-link";
 
@@ -37,7 +37,7 @@ function applyFailure(job: FirmwareJob, error: FirmwareFailure): FirmwareJob {
 function applyReadback(job: FirmwareJob, info: ModuleInfo): FirmwareJob {
   // A failed job counts too: a reconnection can read the old version just before the module restarts.
   if (job.state !== "verifying" && job.state !== "failed") return job;
-  const isInstalled = info[VERSION_FIELDS[job.target]] === job.toVer;
+  const isInstalled = getInstalledVersion(info, job.target) === job.toVer;
   return isInstalled ? { ...jobFieldsSchema.parse(job), state: "done" } : applyFailure(job, "notInstalled");
 }
 

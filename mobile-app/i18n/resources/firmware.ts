@@ -105,7 +105,7 @@ export const firmware = {
   },
   result: {
     done: { title: "Update complete", detail: "{{target}} now runs {{version}}." },
-    failed: { title: "Update failed", detail: "{{reason}} {{target}} still runs {{version}}." },
+    failed: { title: "Update failed", detail: "{{reason}} Your outboard keeps its current firmware." },
     unconfirmed: {
       title: "Update not confirmed yet",
       detail: "Version {{version}} was sent. Leeway checks the result when the outboard next connects.",

@@ -15,10 +15,10 @@ import { t } from "@/i18n";
 /** Checks for releases, and shows every outcome other than an available update. */
 export function ReleaseCheck({
   model,
-  hasUpdate,
+  isUpToDate,
 }: {
   model: string;
-  hasUpdate: boolean;
+  isUpToDate: boolean;
 }): ReactElement | null {
   const navigation = useNavigation();
   const { session, firmwareReleases } = useStores();
@@ -53,7 +53,7 @@ export function ReleaseCheck({
     instant: describeInstant(formatter, checkedAtMs, nowMs),
   });
   if (error) return <RequestErrorNotice error={error} detail={lastChecked} onRetry={checkAgain} />;
-  if (hasUpdate) return null;
+  if (!isUpToDate) return null;
   return (
     <EmptyState
       illustration={<FirmwareIllustration variant="upToDate" />}

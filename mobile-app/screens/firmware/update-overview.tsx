@@ -26,6 +26,7 @@ export function UpdateOverview({
   const [selectedTarget, setSelectedTarget] = useState(lastJob?.target);
   const releases = updates?.map((update) => update.release) ?? [];
   const release = releases.find(({ target }) => target === selectedTarget) ?? releases.at(0);
+  const rows = buildVersionRows(outboard, updates);
   const isRetry = lastJob?.state === "failed" && lastJob.target === release?.target;
 
   return (
@@ -35,11 +36,11 @@ export function UpdateOverview({
     >
       {lastJob && <JobResultNotice job={lastJob} onDismiss={() => firmwareJobs.remove(outboard.id)} />}
       {release && <LinkNotice outboard={outboard} />}
-      <ReleaseCheck model={outboard.model} hasUpdate={release !== undefined} />
+      <ReleaseCheck model={outboard.model} isUpToDate={rows.every(({ status }) => status === "upToDate")} />
       {release && <ReleaseSection key={release.id} release={release} />}
       <VersionList
         model={outboard.model}
-        rows={buildVersionRows(outboard, updates)}
+        rows={rows}
         selection={
           release && releases.length > 1 ? { target: release.target, onSelect: setSelectedTarget } : undefined
         }
