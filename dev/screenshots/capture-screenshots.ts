@@ -48,10 +48,8 @@ const browser = await chromium.launch(getChromiumLaunchOptions());
 
 async function captureQueuedStates(): Promise<void> {
   for (let state = queue.shift(); state; state = queue.shift()) {
-    const messages = await captureState(browser, state, options).catch((error: Error) => [error.message]);
-    const problems = [...new Set(messages)].filter(
-      (message) => message.startsWith("Error") || !EXPECTED_LOG_MESSAGE.test(message),
-    );
+    const messages = await captureState(browser, state, options);
+    const problems = [...new Set(messages)].filter((message) => !EXPECTED_LOG_MESSAGE.test(message));
     console.log([`${problems.length === 0 ? "ok  " : "FAIL"} ${state.name}`, ...problems].join("\n     "));
     if (problems.length > 0) process.exitCode = 1;
   }
