@@ -10,7 +10,7 @@ export const logbook = {
     title: "The logbook is full",
     detail: "Delete an older outing to make room. Waiting to be added: {{count}}.",
   },
-  season: { label: "Season {{year}}", choice: "Season", earlier: "Earlier season", later: "Later season" },
+  season: { label: "Season {{year}}", earlier: "Earlier season", later: "Later season" },
   figures: {
     outings: "Outings",
     distance: "Distance",

@@ -32,7 +32,7 @@ export const returnAdvice = {
     position: "Waiting for your phone's position",
     "live-data": "Needs live battery data",
     both: "Needs your position and live battery data",
-    withDistance: "{{distance}} · needs live battery data",
+    withDistance: "{{distance}} to go · needs live battery data",
   },
   location: {
     title: "Will you get back?",
@@ -43,8 +43,9 @@ export const returnAdvice = {
   notes: {
     learning: "Still learning your boat, so it cannot yet allow for current",
     trackingOff: "Track in background is off: no advice while the phone is locked",
+    notificationsOff: "Notifications are off: no warnings while the phone is locked",
     turnOn: "Turn on",
-    confirm: "Is this where you want to return to?",
+    confirm: "Is the start of this track where you will land?",
     check: "Check",
     notSaved: "This outing cannot be saved. Free up storage on your phone.",
     ramp: "Nearest ramp: {{name}}, {{distance}} in a direct line",
@@ -55,13 +56,13 @@ export const returnAdvice = {
     title: "Call for help early",
     message:
       "Head for the nearest safe shore while you still have power, and anchor if you start to drift. In danger, call the emergency number or use VHF channel 16.",
-    position: "Your position",
-    call: "Call emergency services ({{number}})",
+    position: "Your position at {{time}}",
+    call: "Emergency call {{number}}",
     share: "Send my position",
     shareText: "My boat is running out of battery and I need help. My position at {{time}}: {{position}}",
   },
   budget: {
-    title: "Battery for the way back",
+    title: "In the battery",
     required: "Way back",
     reserve: "Reserve",
     spare: "To spare",
@@ -74,8 +75,11 @@ export const returnAdvice = {
       title: "{{distance}} in a direct line",
       detail: "You are closing in by a new route. Leeway has no chart, so the real way may be longer.",
     },
-    pace: { title: "At {{power}}", detail: "Your boat makes {{speed}} in still water at this power." },
-    learningPace: { title: "At {{power}}", detail: "You are making {{speed}} over ground at this power." },
+    pace: {
+      title: "Returning at {{power}}",
+      fitted: "Your boat makes {{speed}} in still water at this power.",
+      measured: "You are making {{speed}} over ground at this power.",
+    },
     learning: {
       title: "Still learning your boat",
       detail:
@@ -98,8 +102,9 @@ export const returnAdvice = {
       "way-back": "Current or wind is with you. It can drop, so Leeway does not count on it.",
     },
     energy: {
-      title: "Probably {{expected}}, planned with {{required}}",
-      detail: "The advice uses the cautious figure, and keeps {{reserve}} in reserve for your arrival.",
+      title: "{{required}} to be safe",
+      detail:
+        "The best guess is {{expected}}. The advice never counts on help, and keeps another {{reserve}} in reserve.",
     },
   },
   introduction: {
@@ -119,12 +124,15 @@ export const returnAdvice = {
       "This outing may not have begun at your berth. Tap the map to move the marker if you will land elsewhere.",
     confirm: "Return here",
     oneWay: "One-way trip",
-    noPosition: "Waiting for your position",
-    noPositionDetail: "The map appears once your phone knows where you are.",
+    noPosition: {
+      title: "Waiting for your position",
+      message: "The map appears once your phone knows where you are.",
+    },
   },
   ownPosition: "Your position",
   outing: {
-    title: "This outing",
+    title: "This outing, since {{time}}",
+    saved: "Saved to your logbook",
     end: "End outing",
     endTitle: "End this outing?",
     endMessage: "It goes into your logbook, and advice for the way back stops.",

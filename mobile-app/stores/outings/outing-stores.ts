@@ -40,6 +40,17 @@ function watchPositionWhileAboard({ connection, location }: CoreStores, recordin
   recording.subscribe(updateWatch);
 }
 
+/** Saves the ramps around the start and around each warning, while there may still be a network. */
+function cacheRamps({ pois }: TripStores, recording: RecordingStore): void {
+  const cacheAroundBoat = (): void => void pois.cacheAround(recording.getState().track.points.slice(-1));
+  recording.subscribe(({ outing }, previous) => {
+    if (outing?.nodes.length && !previous.outing?.nodes.length) cacheAroundBoat();
+  });
+  recording.onEvent(({ kind }) => {
+    if (kind === "advice-escalated") cacheAroundBoat();
+  });
+}
+
 export function createOutingStores(ports: Ports, stores: CoreStores & TripStores): OutingStores {
   const getFormatter = (): Formatter =>
     createFormatter(stores.account.getState().units, ports.region.uses24HourClock);
@@ -52,6 +63,7 @@ export function createOutingStores(ports: Ports, stores: CoreStores & TripStores
   const outingAlerts = createOutingAlerts(ports.notifier, { ...stores, recording, tracking, getFormatter });
 
   watchPositionWhileAboard(stores, recording);
+  cacheRamps(stores, recording);
   recording.onEvent(({ kind }) => {
     if (kind === "reconnect-needed") stores.connection.reconnect();
   });

@@ -1,0 +1,61 @@
+import type { Outing } from "@leeway/contract/outings";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormatter } from "@/components/common/formatter-context";
+import { formatOutingDay } from "@/components/logbook/logbook-view-model";
+import { RouteThumbnail } from "@/components/trips/route-thumbnail";
+import { type GlyphName, Icon, ListRow, SPACE, useColors } from "@/design-system";
+import { getOutingDurationMs } from "@/domain/outing/logbook-figures";
+import { decodeOutingTrack } from "@/domain/outing/outing-track";
+import type { RecordSyncStatus } from "@/domain/sync/record-sync-status";
+import { MS_PER_HOUR } from "@/domain/units/conversions";
+import { t } from "@/i18n";
+
+function StatusIcon({ name, label, color }: { name: GlyphName; label: string; color: string }): ReactElement {
+  return (
+    <View role="img" aria-label={label}>
+      <Icon name={name} size={20} color={color} />
+    </View>
+  );
+}
+
+interface OutingRowProps {
+  outing: Outing;
+  syncStatus: RecordSyncStatus;
+  onPress(): void;
+}
+
+export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): ReactElement {
+  const colors = useColors();
+  const formatter = useFormatter();
+  const figures = [
+    formatter.formatDistance(outing.distanceKm),
+    formatter.formatDuration(getOutingDurationMs(outing) / MS_PER_HOUR),
+    formatter.formatEnergy(outing.energyKWh),
+  ];
+  const trailing = (
+    <View style={styles.icons}>
+      {outing.alarms.length > 0 && (
+        <StatusIcon name="warning" label={t("logbook.hasAlarms")} color={colors.warning.accent} />
+      )}
+      {syncStatus === "pending" && (
+        <StatusIcon name="cloud-upload" label={t("sync.pending")} color={colors.foregroundTertiary} />
+      )}
+      {syncStatus === "refused" && (
+        <StatusIcon name="sync-problem" label={t("sync.refused")} color={colors.danger.accent} />
+      )}
+      <Icon name="chevron-right" size={24} color={colors.foregroundTertiary} />
+    </View>
+  );
+  return (
+    <ListRow
+      leading={<RouteThumbnail path={decodeOutingTrack(outing)} />}
+      title={formatOutingDay(outing)}
+      subtitle={figures.map(({ value, unit }) => `${value}\u00a0${unit}`).join(" · ")}
+      trailing={trailing}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ icons: { flexDirection: "row", alignItems: "center", gap: SPACE.xs } });

@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormatter } from "@/components/common/formatter-context";
+import { AppText, MetricValue, RoundButton, SPACE, Surface, useColors } from "@/design-system";
+import type { SeasonTotals } from "@/domain/outing/logbook-figures";
+import { MS_PER_HOUR } from "@/domain/units/conversions";
+import { t } from "@/i18n";
+
+interface SeasonCardProps {
+  season: SeasonTotals;
+  earlierYear: number | undefined;
+  laterYear: number | undefined;
+  onYearChange(year: number | undefined): void;
+}
+
+export function SeasonCard({ season, earlierYear, laterYear, onYearChange }: SeasonCardProps): ReactElement {
+  const colors = useColors();
+  const formatter = useFormatter();
+  const figures = [
+    { label: t("logbook.figures.outings"), value: String(season.outingCount), unit: "" },
+    { label: t("logbook.figures.time"), ...formatter.formatDuration(season.durationMs / MS_PER_HOUR) },
+    { label: t("logbook.figures.energy"), ...formatter.formatEnergy(season.energyKWh) },
+  ];
+  return (
+    <Surface isMain tone="water" style={styles.card}>
+      <View style={styles.header}>
+        <View accessible style={styles.total}>
+          <AppText variant="label" color={colors.foregroundSecondary}>
+            {t("logbook.season.label", { year: season.year })}
+          </AppText>
+          <MetricValue size="large" {...formatter.formatRange(season.distanceKm)} />
+        </View>
+        {(earlierYear ?? laterYear) !== undefined && (
+          <>
+            <RoundButton
+              icon="chevron-left"
+              label={t("logbook.season.earlier")}
+              isDisabled={earlierYear === undefined}
+              onPress={() => onYearChange(earlierYear)}
+            />
+            <RoundButton
+              icon="chevron-right"
+              label={t("logbook.season.later")}
+              isDisabled={laterYear === undefined}
+              onPress={() => onYearChange(laterYear)}
+            />
+          </>
+        )}
+      </View>
+      <View style={styles.figures}>
+        {figures.map(({ label, value, unit }) => (
+          <View key={label} accessible aria-label={`${label}, ${value} ${unit}`.trim()}>
+            <AppText variant="label" color={colors.foregroundSecondary}>
+              {label}
+            </AppText>
+            <MetricValue size="small" value={value} unit={unit} />
+          </View>
+        ))}
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.m },
+  header: { flexDirection: "row", alignItems: "center", gap: 6 },
+  total: { flex: 1 },
+  figures: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACE.s },
+});

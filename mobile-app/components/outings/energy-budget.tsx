@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormatter } from "@/components/common/formatter-context";
+import { LegendItem } from "@/components/outings/legend-item";
+import { AppText, MetricValue, SPACE, Surface, useColors } from "@/design-system";
+import type { ReturnFigures } from "@/domain/return/return-estimate";
+import { t } from "@/i18n";
+
+type EnergyBudgetProps = Pick<ReturnFigures, "remainingKWh" | "requiredKWh" | "reserveKWh">;
+
+/** How the battery divides into the way back at the present power, the reserve and the rest. */
+export function EnergyBudget({ remainingKWh, requiredKWh, reserveKWh }: EnergyBudgetProps): ReactElement {
+  const colors = useColors();
+  const { formatEnergy } = useFormatter();
+  const spareKWh = remainingKWh - requiredKWh - reserveKWh;
+  const parts = [
+    { label: t("returnAdvice.budget.required"), energyKWh: requiredKWh, color: colors.water.accent },
+    {
+      label: t("returnAdvice.budget.reserve"),
+      energyKWh: reserveKWh,
+      color: `${colors.foregroundTertiary}66`,
+    },
+    spareKWh >= 0
+      ? { label: t("returnAdvice.budget.spare"), energyKWh: spareKWh, color: colors.energy.accent }
+      : { label: t("returnAdvice.budget.shortfall"), energyKWh: -spareKWh, color: colors.danger.accent },
+  ];
+  // A shortfall is the part of the way back and the reserve that the battery does not cover.
+  const coveredKWh = Math.min(requiredKWh, remainingKWh);
+  const barLengths = [coveredKWh, Math.min(reserveKWh, remainingKWh - coveredKWh), Math.abs(spareKWh)];
+
+  return (
+    <Surface isMain style={styles.card}>
+      <View accessible>
+        <AppText variant="label">{t("returnAdvice.budget.title")}</AppText>
+        <MetricValue size="large" {...formatEnergy(remainingKWh)} />
+      </View>
+      <View aria-hidden style={styles.bar}>
+        {parts.map(({ label, color }, index) => (
+          <View
+            key={label}
+            style={{ flexGrow: Math.round(1000 * (barLengths[index] ?? 0)), backgroundColor: color }}
+          />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {parts.map(({ label, energyKWh, color }) => (
+          <View key={label} accessible aria-label={`${label}, ${formatEnergy(energyKWh).text}`}>
+            <LegendItem label={label} color={color} />
+            <MetricValue size="small" {...formatEnergy(energyKWh)} />
+          </View>
+        ))}
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.m },
+  bar: { height: 20, flexDirection: "row", gap: 2, borderRadius: SPACE.s, overflow: "hidden" },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACE.s },
+});
