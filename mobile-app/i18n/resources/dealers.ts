@@ -1,1 +1,27 @@
-export const dealers = {} as const;
+export const dealers = {
+  title: "Dealers",
+  detailTitle: "Dealer",
+  placePrompt: "Leeway needs your position or a place to find the nearest authorised dealers.",
+  earlierResults: "Showing your earlier search.",
+  nearestFirst: "Nearest first",
+  empty: {
+    title: "No dealers listed",
+    message: "The dealer directory is empty at the moment. Try again later.",
+  },
+  authorised: "Authorised dealer",
+  distance: "{{distance}} away",
+  call: "Call",
+  email: "E-mail",
+  emailSubject: "Question about my Leeway outboard",
+  directions: "Directions",
+  directionsHint: "Opens your maps app",
+  contact: "Contact",
+  preferred: "Preferred",
+  preferredDealer: "Preferred dealer",
+  setPreferred: "Set as preferred",
+  removePreferred: "Remove as preferred",
+  replaces: "You can have one preferred dealer. At the moment it is {{name}}.",
+  find: "Find a dealer",
+  findHint: "For service, parts and product news",
+  findAnother: "Find another dealer",
+} as const;

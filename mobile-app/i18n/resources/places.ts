@@ -1,21 +1,20 @@
 export const places = {
   title: "Find a place",
   searchLabel: "Town or village",
-  hint: "Type the name of a town. Add a region or country after a comma to narrow it down.",
+  hint: "Add a region or country after a comma to narrow the search.",
   lastUsed: "Last searched",
   noMatch: "No place called “{{query}}”",
   noMatchHint: "Check the spelling, or try a town nearby.",
   credit: "Place names: GeoNames, CC BY 4.0",
   position: "Your position",
   usePosition: "Use my position",
-  positionDenied: "Location is off for Leeway. Open settings",
   typePlace: "Type a place",
-  changePlace: "Change the place, now {{name}}",
   choosePlace: "Place",
+  changePlace: "Change the place: {{name}}",
   locating: "Finding your position",
-  prompts: {
-    undetermined: "Where are you boating?",
-    denied: "Location is off",
-    unavailable: "No position found",
+  problems: {
+    undetermined: { title: "Where are you boating?", hint: "Leeway asks for your permission first" },
+    denied: { title: "Location is off", hint: "Location is off for Leeway. Opens settings" },
+    unavailable: { title: "No position found", hint: "No position found. Tap to try again" },
   },
 } as const;

@@ -1,1 +1,47 @@
-export const weather = {} as const;
+export const weather = {
+  title: "Weather",
+  placePrompt: "Leeway needs your position or a place to show the wind and weather there.",
+  tripStarts: "Start of a trip",
+  lastUpdated: "Last updated: {{time}}",
+  savedFor: "Showing the saved forecast for {{name}}.",
+  yourPosition: "your position",
+  noCurrentStep: "No forecast for right now",
+  windFrom: "Wind from {{direction}}",
+  gusts: "Gusts {{speed}}",
+  stepGusts: "gusts {{speed}}",
+  noGusts: "No gust forecast",
+  days: "Forecast day",
+  dayLabel: "{{day}}, up to {{temperature}}",
+  columns: "Time · Sky · Wind in {{unit}}",
+  now: "Now",
+  levels: { caution: "Wind caution", warning: "Wind warning" },
+  strongWind: {
+    now: "{{level}} now",
+    today: "{{level}} from {{time}}",
+    tomorrow: "{{level}} from {{time}} tomorrow",
+    caution: "Up to {{speed}}. Expect waves and less range.",
+    warning: "Up to {{speed}}. Small boats should stay ashore.",
+  },
+  sunrise: "Sunrise {{time}}",
+  sunset: "Sunset {{time}}",
+  polarDay: "The sun does not set",
+  polarNight: "The sun does not rise",
+  credit: "Weather data by Open-Meteo.com, CC BY 4.0",
+  otherPlace: "Choose another place",
+  missing: {
+    noneNearby: {
+      title: "No forecast here",
+      message: "Leeway has no forecast for this area. Check a local weather service before you go.",
+    },
+    expired: {
+      title: "Forecast out of date",
+      message: "The last forecast for this area has run out. Check a local weather service before you go.",
+    },
+  },
+  summary: {
+    title: "{{temperature}} · wind {{speed}}",
+    age: "updated {{interval}} ago",
+    empty: "Weather and wind",
+    emptyHint: "Five days ahead, in 3-hour steps",
+  },
+} as const;

@@ -1,6 +1,87 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StackPage } from "@/components/common/page";
+import { useNow } from "@/components/common/use-now";
+import { CompassCard, type NorthReference } from "@/components/compass/compass-card";
+import { CompassIllustration } from "@/components/compass/compass-illustration";
+import { PositionCards } from "@/components/compass/position-cards";
+import { useDebouncedValue } from "@/components/places/use-debounced-value";
+import { useLinkOpener } from "@/composition/use-link-opener";
+import { ChoiceTabs, EmptyState, Notice, useAnnouncement } from "@/design-system";
+import { getDeclinationDeg, getTrueHeadingDeg } from "@/domain/compass/true-heading";
+import { t } from "@/i18n";
+import { useMagneticHeading } from "@/screens/compass/use-heading";
+import { usePosition } from "@/screens/location/use-position";
+
+/** The sensor's accuracy can change several times a second. */
+const CALIBRATION_DEBOUNCE_MS = 2_000;
+const MAX_POSITION_AGE_MS = 30_000;
+const REFERENCES = ["magnetic", "true"] as const;
 
 export function CompassScreen(): ReactElement {
-  return <StackPage title="Compass">{null}</StackPage>;
+  const openLink = useLinkOpener();
+  const nowMs = useNow(5_000);
+  const { position, permission, requestPermission } = usePosition();
+  const { magneticDeg, isAccurate, isUnavailable } = useMagneticHeading();
+  const [reference, setReference] = useState<NorthReference>("magnetic");
+  const needsCalibration = useDebouncedValue(!isAccurate, CALIBRATION_DEBOUNCE_MS, false);
+  useAnnouncement(needsCalibration ? t("compass.calibrate.title") : null);
+
+  const declinationDeg = position && reference === "true" ? getDeclinationDeg(position) : null;
+  const permissionActions = {
+    undetermined: { label: t("compass.needsPosition.allow"), onPress: requestPermission },
+    denied: {
+      label: t("compass.needsPosition.settings"),
+      onPress: () => openLink((links) => links.openAppSettings()),
+    },
+    granted: undefined,
+  };
+
+  return (
+    <StackPage title={t("compass.title")}>
+      {isUnavailable ? (
+        <EmptyState
+          illustration={<CompassIllustration />}
+          title={t("compass.unavailable.title")}
+          message={t("compass.unavailable.message")}
+        />
+      ) : (
+        <>
+          <CompassCard
+            headingDeg={
+              magneticDeg === null || declinationDeg === null
+                ? magneticDeg
+                : getTrueHeadingDeg(magneticDeg, declinationDeg)
+            }
+            reference={declinationDeg === null ? "magnetic" : "true"}
+          />
+          {needsCalibration && (
+            <Notice
+              tone="warning"
+              icon="screen-rotation"
+              title={t("compass.calibrate.title")}
+              detail={t("compass.calibrate.detail")}
+            />
+          )}
+          <ChoiceTabs<NorthReference>
+            label={t("compass.reference")}
+            options={REFERENCES.map((value) => ({ value, label: t(`compass.references.${value}`) }))}
+            value={reference}
+            onChange={setReference}
+          />
+          {reference === "true" && !position && (
+            <Notice
+              tone="water"
+              icon="location-searching"
+              title={t("compass.needsPosition.title")}
+              detail={t(`compass.needsPosition.${permission}`)}
+              action={permissionActions[permission]}
+            />
+          )}
+        </>
+      )}
+      {position && (
+        <PositionCards position={position} isStale={nowMs - position.timestampMs > MAX_POSITION_AGE_MS} />
+      )}
+    </StackPage>
+  );
 }

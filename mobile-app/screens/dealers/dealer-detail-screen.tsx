@@ -1,10 +1,87 @@
 import type { Dealer } from "@leeway/contract/dealers";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useFormatter } from "@/components/common/formatter-context";
 import { StackPage } from "@/components/common/page";
+import { useStores } from "@/composition/app-context";
+import {
+  ActionButton,
+  AppText,
+  FieldMessage,
+  Pill,
+  playLightHaptic,
+  RADIUS,
+  SPACE,
+  useColors,
+} from "@/design-system";
+import { t } from "@/i18n";
+import { DealerContactList } from "@/screens/dealers/dealer-contact-list";
+import { SingleDealerMap } from "@/screens/dealers/dealer-map";
 
 export function DealerDetailScreen({
   route,
 }: StaticScreenProps<{ dealer: Dealer; distanceKm?: number }>): ReactElement {
-  return <StackPage title={route.params.dealer.name}>{null}</StackPage>;
+  const { dealer, distanceKm } = route.params;
+  const colors = useColors();
+  const { formatDistance } = useFormatter();
+  const { account } = useStores();
+  const preferredDealer = useStore(account, (settings) => settings.preferredDealer);
+  const isPreferred = preferredDealer?.id === dealer.id;
+
+  function togglePreferred(): void {
+    playLightHaptic();
+    account.update({ preferredDealer: isPreferred ? null : dealer });
+  }
+
+  const footer = (
+    <ActionButton
+      label={t(isPreferred ? "dealers.removePreferred" : "dealers.setPreferred")}
+      icon={isPreferred ? "star-outline" : "star"}
+      variant={isPreferred ? "secondary" : "primary"}
+      onPress={togglePreferred}
+    />
+  );
+  return (
+    <StackPage title={t("dealers.detailTitle")} footer={footer}>
+      <View style={[styles.card, { backgroundColor: colors.card }]}>
+        <View style={styles.map}>
+          <SingleDealerMap dealer={dealer} />
+        </View>
+        <View style={styles.summary}>
+          <AppText variant="heading">{dealer.name}</AppText>
+          {dealer.address !== "" && (
+            <AppText selectable color={colors.foregroundSecondary}>
+              {dealer.address}
+            </AppText>
+          )}
+          <View style={styles.pills}>
+            {isPreferred ? (
+              <Pill tone="energy" icon="star" label={t("dealers.preferredDealer")} />
+            ) : (
+              <Pill icon="verified" label={t("dealers.authorised")} />
+            )}
+            {distanceKm !== undefined && (
+              <Pill
+                icon="near-me"
+                label={t("dealers.distance", { distance: formatDistance(distanceKm).text })}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      <DealerContactList dealer={dealer} />
+      {preferredDealer && !isPreferred && (
+        <FieldMessage hint={t("dealers.replaces", { name: preferredDealer.name })} />
+      )}
+    </StackPage>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.mainCard, overflow: "hidden" },
+  map: { aspectRatio: 2 },
+  summary: { gap: SPACE.xs, padding: SPACE.l },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, marginTop: SPACE.s },
+});

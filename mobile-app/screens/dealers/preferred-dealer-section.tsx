@@ -1,5 +1,60 @@
-import type { ReactElement } from "react";
+import type { Dealer } from "@leeway/contract/dealers";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
+import { Sheet } from "@/components/common/sheet";
+import { useStores } from "@/composition/app-context";
+import { ActionButton, ListGroup, ListRow, SectionLabel } from "@/design-system";
+import { t } from "@/i18n";
+import { DealerContactList } from "@/screens/dealers/dealer-contact-list";
 
-export function PreferredDealerSection(): ReactElement | null {
-  return null;
+/** Shows the saved copy, so it needs no connection. */
+export function PreferredDealerRow({ dealer }: { dealer: Dealer }): ReactElement {
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  return (
+    <>
+      <ListRow
+        title={dealer.name}
+        subtitle={dealer.address}
+        icon="star"
+        tone="energy"
+        onPress={() => navigation.navigate("DealerDetail", { dealer })}
+        control={
+          <ActionButton
+            isCompact
+            variant="tonal"
+            label={t("dealers.contact")}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+      />
+      {isSheetOpen && (
+        <Sheet title={dealer.name} onClose={closeSheet}>
+          <DealerContactList dealer={dealer} onContact={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function PreferredDealerSection(): ReactElement {
+  const navigation = useNavigation();
+  const dealer = useStore(useStores().account, (settings) => settings.preferredDealer);
+  return (
+    <>
+      <SectionLabel>{t("dealers.preferredDealer")}</SectionLabel>
+      <ListGroup>
+        {dealer && <PreferredDealerRow dealer={dealer} />}
+        <ListRow
+          title={t(dealer ? "dealers.findAnother" : "dealers.find")}
+          subtitle={dealer ? undefined : t("dealers.findHint")}
+          icon="storefront"
+          tone="water"
+          onPress={() => navigation.navigate("Dealers")}
+        />
+      </ListGroup>
+    </>
+  );
 }

@@ -1,8 +1,9 @@
 import { type Place, placeSchema } from "@leeway/contract/places";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { RequestErrorNotice } from "@/components/common/request-error-state";
 import { PlaceRow } from "@/components/places/place-row";
+import { useDebouncedValue } from "@/components/places/use-debounced-value";
 import { useStores } from "@/composition/app-context";
 import { ListGroup, Notice, Skeleton } from "@/design-system";
 import { t } from "@/i18n";
@@ -16,11 +17,7 @@ interface PlaceResultsProps {
 
 export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactElement {
   const { session } = useStores();
-  const [debouncedQuery, setDebouncedQuery] = useState("");
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_MS, "");
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ["places", debouncedQuery],
     queryFn: () =>

@@ -42,6 +42,7 @@ export function PlaceSearchSheet({ onSelect, onClose, children }: PlaceSearchShe
         {query === "" ? (
           <>
             <FieldMessage hint={t("places.hint")} />
+            {children}
             {lastPlace && (
               <>
                 <SectionLabel>{t("places.lastUsed")}</SectionLabel>
@@ -50,7 +51,6 @@ export function PlaceSearchSheet({ onSelect, onClose, children }: PlaceSearchShe
                 </ListGroup>
               </>
             )}
-            {children}
           </>
         ) : (
           <PlaceResults query={query} onSelect={selectPlace} />

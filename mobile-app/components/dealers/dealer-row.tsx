@@ -1,0 +1,29 @@
+import type { NearbyDealer } from "@leeway/contract/dealers";
+import type { ReactElement } from "react";
+import { useFormatter } from "@/components/common/formatter-context";
+import { AppText, ListRow } from "@/design-system";
+import { t } from "@/i18n";
+
+interface DealerRowProps {
+  dealer: NearbyDealer;
+  isPreferred: boolean;
+  onPress(): void;
+}
+
+export function DealerRow({ dealer, isPreferred, onPress }: DealerRowProps): ReactElement {
+  const { formatDistance } = useFormatter();
+  return (
+    <ListRow
+      title={dealer.name}
+      subtitle={[isPreferred && t("dealers.preferred"), dealer.address].filter(Boolean).join(" · ")}
+      icon={isPreferred ? "star" : "storefront"}
+      tone={isPreferred ? "energy" : "water"}
+      trailing={
+        <AppText variant="tag" maxFontSizeMultiplier={1.4}>
+          {formatDistance(dealer.distanceKm).text}
+        </AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}
