@@ -89,6 +89,17 @@ it("installs the selected one of two updates", async () => {
   expect(simulator.getVersions()).toEqual({ controlFw: "2.3.1", moduleFw: "1.9.0" });
 });
 
+it("downloads both updates with one press", async () => {
+  const { server, stores } = await renderConnectedApp();
+  await publishRelease(server);
+  await publishRelease(server, { target: "module", version: "1.9.0" });
+  await openScreen();
+
+  await press("Download both for later (96 kB)");
+
+  expect(stores.firmwareImages.getState()).toHaveLength(2);
+});
+
 it("shows the preconditions live", async () => {
   const { simulator, device } = await openAvailableUpdate();
 

@@ -63,7 +63,7 @@ export const STATES: ScreenshotState[] = [
   createState("offline", connect, (app) => app.setOnline(false), openScreen),
   createState("available", openUpdates),
   createState("saved-offline", openUpdates, async (app) => {
-    await app.press("Download for later");
+    await app.press("Download both");
     await app.waitForText("Saved on this phone");
     await app.press("Back");
     await app.setOnline(false);
@@ -72,7 +72,7 @@ export const STATES: ScreenshotState[] = [
   }),
   createState("download-failed", openUpdates, async (app) => {
     await app.setOnline(false);
-    await app.press("Download for later");
+    await app.press("Download both");
   }),
   createState("disconnected", openUpdates, async (app) => {
     await app.page.evaluate(() => preview.simulator.setBluetoothState("poweredOff"));

@@ -6,7 +6,9 @@ import { t } from "@/i18n";
 
 interface ReleaseCardProps {
   release: FirmwareRelease;
-  imageStatus: "missing" | "downloading" | "saved";
+  /** The available releases whose image is not on the phone. One download fetches them all. */
+  unsavedReleases: readonly FirmwareRelease[];
+  isDownloading: boolean;
   onDownload(): void;
 }
 
@@ -17,8 +19,19 @@ function formatSize(sizeBytes: number): string {
     : t("firmware.release.megabytes", { value: (sizeKB / 1_000).toFixed(1) });
 }
 
-export function ReleaseCard({ release, imageStatus, onDownload }: ReleaseCardProps): ReactElement {
+function describeDownload(releases: readonly FirmwareRelease[]): string {
+  const size = formatSize(releases.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0));
+  return t(releases.length > 1 ? "firmware.release.downloadBoth" : "firmware.release.download", { size });
+}
+
+export function ReleaseCard({
+  release,
+  unsavedReleases,
+  isDownloading,
+  onDownload,
+}: ReleaseCardProps): ReactElement {
   const colors = useColors();
+  const isSaved = !unsavedReleases.some(({ id }) => id === release.id);
   const changes = new Set(
     release.releaseNotes
       .split("\n")
@@ -45,7 +58,7 @@ export function ReleaseCard({ release, imageStatus, onDownload }: ReleaseCardPro
           </View>
         ))}
       </View>
-      {imageStatus === "saved" ? (
+      {isSaved ? (
         <View style={[styles.line, styles.saved]}>
           <Icon name="offline-pin" color={colors.water.accent} />
           <AppText variant="tag" style={styles.text}>
@@ -57,8 +70,8 @@ export function ReleaseCard({ release, imageStatus, onDownload }: ReleaseCardPro
           isCompact
           variant="secondary"
           icon="download"
-          label={t("firmware.release.download", { size: formatSize(release.sizeBytes) })}
-          isBusy={imageStatus === "downloading"}
+          label={describeDownload(unsavedReleases)}
+          isBusy={isDownloading}
           onPress={onDownload}
         />
       )}

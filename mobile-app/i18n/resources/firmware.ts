@@ -33,6 +33,7 @@ export const firmware = {
   release: {
     label: "{{target}} update",
     download: "Download for later ({{size}})",
+    downloadBoth: "Download both for later ({{size}})",
     saved: "Saved on this phone. Installs without internet.",
     kilobytes: "{{value}} kB",
     megabytes: "{{value}} MB",
@@ -57,7 +58,7 @@ export const firmware = {
     connection: {
       met: "Outboard connected",
       notMet: "Outboard not connected",
-      hint: "Switch the outboard on and stay near it.",
+      hint: "Switch it on and stay nearby.",
     },
     outboardBattery: {
       met: "Outboard battery {{value}}",

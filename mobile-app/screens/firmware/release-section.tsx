@@ -8,17 +8,27 @@ import { Notice } from "@/design-system";
 import { getFirmwareFailure } from "@/domain/firmware/firmware-failure";
 import { t } from "@/i18n";
 
-export function ReleaseSection({ release }: { release: FirmwareRelease }): ReactElement {
+interface ReleaseSectionProps {
+  release: FirmwareRelease;
+  /** Includes `release`. */
+  availableReleases: readonly FirmwareRelease[];
+}
+
+export function ReleaseSection({ release, availableReleases }: ReleaseSectionProps): ReactElement {
   const { firmwareImages } = useStores();
-  const isSaved = useStore(firmwareImages, (savedIds) => savedIds.includes(release.id));
-  // The bytes are discarded, so that the mutation cache does not keep them in memory.
-  const download = useMutation({ mutationFn: async () => void (await firmwareImages.load(release)) });
-  const unsavedStatus = download.isPending ? "downloading" : "missing";
+  const savedIds = useStore(firmwareImages);
+  const unsavedReleases = availableReleases.filter(({ id }) => !savedIds.includes(id));
+  const download = useMutation({
+    mutationFn: async () => {
+      await Promise.all(unsavedReleases.map((unsavedRelease) => firmwareImages.load(unsavedRelease)));
+    },
+  });
   return (
     <>
       <ReleaseCard
         release={release}
-        imageStatus={isSaved ? "saved" : unsavedStatus}
+        unsavedReleases={unsavedReleases}
+        isDownloading={download.isPending}
         onDownload={download.mutate}
       />
       {download.isError && (

@@ -37,7 +37,7 @@ export function UpdateOverview({
       {lastJob && <JobResultNotice job={lastJob} onDismiss={() => firmwareJobs.remove(outboard.id)} />}
       {release && <LinkNotice outboard={outboard} />}
       <ReleaseCheck model={outboard.model} isUpToDate={rows.every(({ status }) => status === "upToDate")} />
-      {release && <ReleaseSection key={release.id} release={release} />}
+      {release && <ReleaseSection release={release} availableReleases={releases} />}
       <VersionList
         model={outboard.model}
         rows={rows}
