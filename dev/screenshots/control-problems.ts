@@ -12,7 +12,7 @@ export function findControlProblems(page: Page): Promise<string[]> {
       )
       .flatMap((control) => {
         // Icon glyphs lie in Unicode's private use area.
-        const name = control.ariaLabel ?? control.innerText.replace(/[\ue000-\uf8ff]/g, "").trim();
+        const name = control.ariaLabel ?? control.textContent.replace(/[\ue000-\uf8ff]/g, "").trim();
         const { offsetWidth: width, offsetHeight: height } = control;
         if (!name) return [`control without a name: ${control.outerHTML.slice(0, 120)}`];
         return Math.min(width, height) < 48 ? [`control "${name}" is ${width} × ${height} points`] : [];

@@ -33,3 +33,4 @@ export * from "./theme/theme-context";
 export * from "./theme/themes";
 export * from "./tokens";
 export * from "./use-announcement";
+export * from "./use-width";

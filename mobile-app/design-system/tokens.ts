@@ -20,10 +20,10 @@ export const FONTS = {
 } as const;
 
 export const TYPOGRAPHY = {
-  headline: { fontFamily: FONTS.black, fontSize: 32, lineHeight: 35, letterSpacing: -0.8 },
-  title: { fontFamily: FONTS.black, fontSize: 28, lineHeight: 32, letterSpacing: -0.7 },
-  heading: { fontFamily: FONTS.black, fontSize: 24, lineHeight: 28, letterSpacing: -0.5 },
-  subheading: { fontFamily: FONTS.extraBold, fontSize: 20, lineHeight: 25, letterSpacing: -0.3 },
+  headline: { fontFamily: FONTS.black, fontSize: 32, lineHeight: 35, letterSpacing: -0.5 },
+  title: { fontFamily: FONTS.black, fontSize: 28, lineHeight: 32, letterSpacing: -0.4 },
+  heading: { fontFamily: FONTS.black, fontSize: 24, lineHeight: 28, letterSpacing: -0.2 },
+  subheading: { fontFamily: FONTS.extraBold, fontSize: 20, lineHeight: 25 },
   button: { fontFamily: FONTS.extraBold, fontSize: 17, lineHeight: 22 },
   rowTitle: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: FONTS.medium, fontSize: 17, lineHeight: 24 },

@@ -13,6 +13,7 @@ import {
   useThemedStyles,
 } from "@/design-system";
 import { t } from "@/i18n";
+import { CriticalAlarmBar } from "@/screens/alarms/critical-alarm-bar";
 import { SaveProblemNotice } from "@/screens/sync/save-problem-notice";
 
 const TABS = [
@@ -29,6 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const selectedName = state.routes[state.index]?.name;
   return (
     <>
+      {selectedName !== "Dashboard" && <CriticalAlarmBar />}
       <SaveProblemNotice />
       <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.xs) }]}>
         {TABS.map(({ name, icon }) => {
@@ -68,7 +70,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    bar: { flexDirection: "row", paddingTop: SPACE.s, backgroundColor: colors.navigationBar },
+    bar: {
+      flexDirection: "row",
+      paddingTop: SPACE.s,
+      paddingHorizontal: SPACE.xs,
+      backgroundColor: colors.navigationBar,
+    },
     tab: { flex: 1, alignItems: "center", gap: 2 },
     indicator: {
       width: 56,
@@ -79,5 +86,5 @@ const createStyles = (colors: ThemeColors) =>
       overflow: "hidden",
     },
     selected: { backgroundColor: colors.primary },
-    label: { fontSize: 11.5 },
+    label: { fontSize: 11 },
   });

@@ -4,6 +4,7 @@ import { useStores } from "@/composition/app-context";
 import { playAlarmHaptic, useAnnouncement } from "@/design-system";
 import { needsAttention } from "@/domain/alarms/alarm-events";
 import { getAlarmWording } from "@/i18n/alarm-wording";
+import { useStackMessage } from "@/navigation/use-stack-message";
 
 const VIBRATION_INTERVAL_MS = 1_500;
 
@@ -14,7 +15,9 @@ export function useAlarmFeedback(): void {
   const isUrgent = useStore(alarms, ({ active }) => active.some(needsAttention));
   const isForeground = useStore(systemStatus, (status) => status.isForeground);
 
-  useAnnouncement(code && getAlarmWording(code).title);
+  const title = code && getAlarmWording(code).title;
+  useAnnouncement(title);
+  useStackMessage(isUrgent ? title : undefined);
   useEffect(() => {
     if (!isUrgent || !isForeground) return;
     playAlarmHaptic();

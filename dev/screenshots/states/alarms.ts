@@ -36,6 +36,14 @@ export const STATES: ScreenshotState[] = [
       await app.navigate("Alarms");
     },
   },
+  {
+    name: "alarms-critical-on-map",
+    async prepare(app) {
+      await app.connect();
+      await raiseAlarms(app, ["M21"]);
+      await app.openTab("Map");
+    },
+  },
   createDetailState("alarms-detail-critical", "M21", "Motor is too hot"),
   createDetailState("alarms-detail-unknown", "X99", "Unrecognised alarm"),
 ];

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Path, Text } from "react-native-svg";
 import { buildChartGeometry, type ChartPoint, findNearestPoint } from "@/components/gauges/chart-geometry";
-import { AppText, FONTS, MetricValue, SPACE, Surface, type Tone, useColors } from "@/design-system";
+import { AppText, FONTS, MetricValue, SPACE, Surface, type Tone, useColors, useWidth } from "@/design-system";
 import type { Quantity } from "@/domain/units/formatter";
 import { t } from "@/i18n";
 
@@ -37,7 +37,7 @@ export function HistoryChart({
 }: HistoryChartProps): ReactElement {
   const colors = useColors();
   const { fill, accent } = colors[tone];
-  const [width, setWidth] = useState(0);
+  const [width = 0, onLayout] = useWidth();
   const plotWidth = Math.max(0, width - AXIS_WIDTH);
   const { linePath, areaPath, ticks, getX, getY, getTimeMs } = buildChartGeometry(points, {
     width: plotWidth,
@@ -58,7 +58,7 @@ export function HistoryChart({
       </View>
       <View
         testID="chart-plot"
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onLayout={onLayout}
         onStartShouldSetResponder={() => true}
         onResponderGrant={moveCursor}
         onResponderMove={moveCursor}

@@ -18,7 +18,7 @@ export function Water({ level }: { level: number }): ReactElement {
     <G transform={`translate(0 ${level})`}>
       <Rect width={360} height={190} fill={colors.water.fill} />
       <Path
-        d="M18 26h34M34 41h28M262 22h62M150 46h76M292 52h44"
+        d="M18 22h34M34 36h28M262 20h62M150 42h76M292 36h44"
         stroke={highlightColor}
         strokeWidth={3.5}
         strokeLinecap="round"

@@ -15,12 +15,37 @@ export interface MetricValueProps {
   unit: string;
   size?: keyof typeof SIZES;
   color?: string;
+  /** The text shrinks to fit this width. */
+  maxWidth?: number;
+}
+
+/** Archivo's approximate advance widths, relative to the font size. */
+const CHARACTER_WIDTH = 0.62;
+const PUNCTUATION_WIDTH = 0.3;
+
+function estimateWidth(text: string, fontSize: number): number {
+  const punctuationCount = text.replace(/[^.:/ ]/g, "").length;
+  return (
+    fontSize * (CHARACTER_WIDTH * (text.length - punctuationCount) + PUNCTUATION_WIDTH * punctuationCount)
+  );
 }
 
 /** Heavy tabular digits, with a smaller unit on the same baseline. */
-export function MetricValue({ value, unit, size = "medium", color }: MetricValueProps): ReactElement {
+export function MetricValue({
+  value,
+  unit,
+  size = "medium",
+  color,
+  maxWidth = Infinity,
+}: MetricValueProps): ReactElement {
   const colors = useColors();
-  const { valueSize, unitSize } = SIZES[size];
+  const fullSize = SIZES[size];
+  // Shrinks the value and the unit together. `adjustsFontSizeToFit` then only handles enlarged text.
+  const scale = Math.min(
+    1,
+    maxWidth / (estimateWidth(value, fullSize.valueSize) + estimateWidth(` ${unit}`, fullSize.unitSize)),
+  );
+  const valueSize = scale * fullSize.valueSize;
   return (
     <Text
       numberOfLines={1}
@@ -32,7 +57,9 @@ export function MetricValue({ value, unit, size = "medium", color }: MetricValue
       ]}
     >
       {value}
-      {unit !== "" && <Text style={[styles.unit, { fontSize: unitSize }]}>{` ${unit}`}</Text>}
+      {unit !== "" && (
+        <Text style={[styles.unit, { fontSize: scale * fullSize.unitSize }]}>{` ${unit}`}</Text>
+      )}
     </Text>
   );
 }

@@ -7,8 +7,9 @@ import { Stripes } from "@/design-system/atoms/stripes";
 import { useColors } from "@/design-system/theme/theme-context";
 import type { Tone } from "@/design-system/theme/themes";
 import { RADIUS, SPACE, TRANSITION_MS } from "@/design-system/tokens";
+import { useWidth } from "@/design-system/use-width";
 
-interface LevelCardProps extends Omit<MetricValueProps, "color"> {
+interface LevelCardProps extends Omit<MetricValueProps, "color" | "maxWidth"> {
   label: string;
   /** From 0 to 1. Null draws the stripes for missing data. */
   ratio: number | null;
@@ -35,6 +36,7 @@ function LevelFill({ ratio, tone }: { ratio: number; tone: Tone }): ReactElement
 /** A card that is filled from the left up to a level. */
 export function LevelCard({ label, ratio, tone, value, unit, size = "main" }: LevelCardProps): ReactElement {
   const colors = useColors();
+  const [width, onLayout] = useWidth();
   const isMissing = ratio === null;
   return (
     <View
@@ -44,13 +46,14 @@ export function LevelCard({ label, ratio, tone, value, unit, size = "main" }: Le
     >
       {isMissing ? <Stripes /> : <LevelFill ratio={ratio} tone={tone} />}
       <View style={styles.content}>
-        <AppText variant="label" color={colors.foregroundSecondary} style={styles.label}>
+        <AppText variant="label" color={colors.foregroundSecondary} onLayout={onLayout} style={styles.label}>
           {label}
         </AppText>
         <MetricValue
           value={value}
           unit={unit}
           size={size}
+          maxWidth={width}
           color={isMissing ? colors.foregroundTertiary : undefined}
         />
       </View>

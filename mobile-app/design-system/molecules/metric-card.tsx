@@ -5,8 +5,9 @@ import { MetricValue, type MetricValueProps } from "@/design-system/atoms/metric
 import { Surface } from "@/design-system/atoms/surface";
 import { useColors } from "@/design-system/theme/theme-context";
 import { SPACE } from "@/design-system/tokens";
+import { useWidth } from "@/design-system/use-width";
 
-interface MetricCardProps extends Omit<MetricValueProps, "color"> {
+interface MetricCardProps extends Omit<MetricValueProps, "color" | "maxWidth"> {
   label: string;
   /** A word at the end of the label line, such as "Stale". */
   tag?: string;
@@ -22,10 +23,11 @@ export function MetricCard({
   size,
 }: MetricCardProps): ReactElement {
   const colors = useColors();
+  const [width, onLayout] = useWidth();
   const spokenText = [label, `${value} ${unit}`.trim(), tag].filter(Boolean).join(", ");
   return (
     <Surface accessible aria-label={spokenText} style={[styles.card, isDimmed && styles.dimmed]}>
-      <View style={styles.labels}>
+      <View onLayout={onLayout} style={styles.labels}>
         <AppText variant="label">{label}</AppText>
         {tag && (
           <AppText variant="label" color={colors.foreground}>
@@ -37,6 +39,7 @@ export function MetricCard({
         value={value}
         unit={unit}
         size={size}
+        maxWidth={width}
         color={isDimmed ? colors.foregroundTertiary : undefined}
       />
     </Surface>
@@ -44,7 +47,7 @@ export function MetricCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACE.xs },
+  card: { flexGrow: 1, justifyContent: "space-between", gap: SPACE.xs },
   dimmed: { opacity: 0.85 },
   labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACE.s },
 });

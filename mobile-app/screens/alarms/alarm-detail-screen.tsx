@@ -36,7 +36,7 @@ export function AlarmDetailScreen({ route }: StaticScreenProps<{ eventId: string
   }
 
   return (
-    <StackPage title={t("alarms.detailTitle")} footer={<AlarmHelpButtons code={code} />}>
+    <StackPage title={t("alarms.detailTitle")}>
       <AlarmExplanation code={code} isActive={!clearedAt} />
       <AppText variant="caption" style={styles.facts}>
         {facts.join(" · ")}
@@ -49,6 +49,7 @@ export function AlarmDetailScreen({ route }: StaticScreenProps<{ eventId: string
           onPress={() => navigation.navigate("Alarms", undefined, { pop: true })}
         />
       )}
+      <AlarmHelpButtons code={code} />
     </StackPage>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useStores } from "@/composition/app-context";
 import { useLinkOpener } from "@/composition/use-link-opener";
-import { ActionButton } from "@/design-system";
+import { ActionButton, SPACE } from "@/design-system";
 import { ALARM_DEFINITIONS, isKnownAlarmCode } from "@/domain/alarms/alarm-definitions";
 import { t } from "@/i18n";
 
@@ -12,7 +13,7 @@ export function AlarmHelpButtons({ code }: { code: string }): ReactElement {
   const openLink = useLinkOpener();
   const dealerPhone = useStore(useStores().account, ({ preferredDealer }) => preferredDealer?.phone);
   return (
-    <>
+    <View style={styles.buttons}>
       {dealerPhone ? (
         <ActionButton
           label={t("alarms.callDealer")}
@@ -33,6 +34,9 @@ export function AlarmHelpButtons({ code }: { code: string }): ReactElement {
           onPress={() => navigation.navigate("Article", ALARM_DEFINITIONS[code].manual)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+// Not pinned: on a small screen the steps matter more than these buttons.
+const styles = StyleSheet.create({ buttons: { marginTop: "auto", gap: SPACE.gap } });
