@@ -3,6 +3,7 @@ import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 async function openProfile(app: AppDriver): Promise<void> {
   await app.connect();
+  await app.page.evaluate(() => preview.stores.passkeys.closeOffer());
   await app.openTab("Profile");
 }
 
@@ -15,6 +16,20 @@ export const STATES: ScreenshotState[] = [
     },
   },
   { name: "profile-owner", prepare: openProfile },
+  {
+    name: "profile-owner-end",
+    async prepare(app) {
+      await openProfile(app);
+      await app.scrollToEnd();
+    },
+  },
+  {
+    name: "profile-passkey-offer",
+    async prepare(app) {
+      await app.signIn();
+      await app.openTab("Profile");
+    },
+  },
   {
     name: "profile-long-name-offline",
     async prepare(app) {

@@ -16,6 +16,13 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "sign-in-passkey-offline",
+    async prepare(app) {
+      await app.setOnline(false);
+      await app.press("Use a passkey");
+    },
+  },
+  {
     name: "sign-in-code",
     async prepare(app) {
       await requestCode(app);

@@ -3,7 +3,7 @@ export const account = {
     title: "Passkeys",
     hint: "Sign in without an e-mail code",
     introduction:
-      "A passkey signs you in with your face, fingerprint or screen lock. A code by e-mail always works too.",
+      "A passkey signs you in with your face, fingerprint or screen lock. You can still use a code at any time.",
     listLabel: "Your passkeys",
     iosName: "Apple passkey",
     androidName: "Android passkey",
@@ -35,7 +35,8 @@ export const account = {
     },
   },
   contact: {
-    title: "Contact the manufacturer",
+    action: "Contact the manufacturer",
+    title: "Contact Leeway",
     hint: "Product updates, support and warranty",
     draftHint: "You have an unsent message",
     topic: "Topic",
@@ -67,7 +68,7 @@ export const account = {
     title: "Delete account",
     hint: "Removes all your data for good",
     warning: "This cannot be undone",
-    introduction: "The account {{email}} is deleted from Leeway and from this phone, with:",
+    introduction: "Everything in the account {{email}} is deleted from Leeway and from this phone.",
     items: {
       products: "Products and their pairings",
       trips: "Trips and logbook",
@@ -75,7 +76,7 @@ export const account = {
       access: "Passkeys, settings and sign-ins on every phone",
     },
     confirmationWord: "DELETE",
-    confirmationLabel: "Type DELETE to confirm",
+    confirmationLabel: "Type “DELETE” to confirm",
     submit: "Delete my account",
     failed: "Deletion failed. Nothing was removed from this phone.",
     done: "Your account has been deleted.",

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
 import { useStore } from "zustand";
 import { ChoiceField } from "@/components/account/choice-field";
 import { buildProductChoices, buildTopicChoices } from "@/components/account/contact-choices";
@@ -18,6 +19,7 @@ export function ContactForm({ email, onSent }: { email: string; onSent(): void }
   const ownProducts = listProducts(useStore(products));
   const sending = useMutation({
     mutationFn: contact.send,
+    onMutate: () => Keyboard.dismiss(),
     onSuccess() {
       playLightHaptic();
       onSent();

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
 import { DeletionWarning } from "@/components/account/deletion-warning";
 import { FailureNotice } from "@/components/account/failure-notice";
 import { StackPage } from "@/components/common/page";
@@ -15,6 +16,7 @@ export function DeleteAccountScreen(): ReactElement {
   const [confirmationText, setConfirmationText] = useState("");
   const deletion = useMutation({
     mutationFn: accountDeletion.deleteAccount,
+    onMutate: () => Keyboard.dismiss(),
     onSuccess: () => showMessage(t("account.deletion.done")),
   });
 

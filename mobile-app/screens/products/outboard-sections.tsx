@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { FirmwareVersions } from "@/components/products/firmware-versions";
 import { ServiceSummary } from "@/components/products/service-summary";
 import { useStores } from "@/composition/app-context";
+import { BoatCurveSection } from "@/screens/outings/boat-curve-section";
 import { ConnectionSection } from "@/screens/products/connection-section";
 
 export function OutboardSections({ outboard }: { outboard: Product }): ReactElement {
@@ -23,6 +24,7 @@ export function OutboardSections({ outboard }: { outboard: Product }): ReactElem
         engineHours={engineHours}
         onOpenManual={(location) => navigation.navigate("Article", location)}
       />
+      <BoatCurveSection productId={productId} />
     </>
   );
 }

@@ -22,7 +22,7 @@ export function SupportSection(): ReactElement {
         <ListRow
           icon="mail-outline"
           tone="energy"
-          title={t("account.contact.title")}
+          title={t("account.contact.action")}
           subtitle={t(hasDraft ? "account.contact.draftHint" : "account.contact.hint")}
           onPress={() => navigation.navigate("ContactManufacturer")}
         />
