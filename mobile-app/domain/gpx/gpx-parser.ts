@@ -6,12 +6,13 @@ export interface GpxPath {
   source: "route" | "track" | "waypoints";
   /** Empty where the file gives none. */
   name: string;
-  points: Coordinate[];
+  /** One for each segment of a track. A route has one. */
+  segments: Coordinate[][];
 }
 
 export interface GpxDocument {
   name: string;
-  /** Routes and tracks in file order. A track's segments are joined. */
+  /** Routes and tracks in file order. */
   paths: GpxPath[];
   /** The loose waypoints, under the name of the first. */
   waypoints: GpxPath;
@@ -33,10 +34,11 @@ const MAX_ELEMENT_DEPTH = 4;
 /** `skippedLineCount` is the number of lines before the first chunk, for error positions. */
 export function createGpxParser(skippedLineCount: number): GpxParser {
   const xmlParser = new SaxesParser();
+  const looseWaypoints: Coordinate[] = [];
   const document: GpxDocument = {
     name: "",
     paths: [],
-    waypoints: { source: "waypoints", name: "", points: [] },
+    waypoints: { source: "waypoints", name: "", segments: [looseWaypoints] },
   };
   /** The path of each open element, such as "gpx/rte/name"; empty below `MAX_ELEMENT_DEPTH`. */
   const elementPaths: string[] = [];
@@ -63,22 +65,27 @@ export function createGpxParser(skippedLineCount: number): GpxParser {
   function readElement(elementPath: string, attributes: Record<string, string>): void {
     switch (elementPath) {
       case "gpx/rte":
+        document.paths.push({ source: "route", name: "", segments: [[]] });
+        break;
       case "gpx/trk":
-        document.paths.push({ source: elementPath === "gpx/rte" ? "route" : "track", name: "", points: [] });
+        document.paths.push({ source: "track", name: "", segments: [] });
+        break;
+      case "gpx/trk/trkseg":
+        document.paths.at(-1)?.segments.push([]);
         break;
       case "gpx/rte/rtept":
       case "gpx/trk/trkseg/trkpt":
-        document.paths.at(-1)?.points.push(parsePoint(attributes));
+        document.paths.at(-1)?.segments.at(-1)?.push(parsePoint(attributes));
         break;
       case "gpx/wpt":
-        document.waypoints.points.push(parsePoint(attributes));
+        looseWaypoints.push(parsePoint(attributes));
         break;
       case "gpx/rte/name":
       case "gpx/trk/name":
         nameOwner = document.paths.at(-1);
         break;
       case "gpx/wpt/name":
-        if (document.waypoints.points.length === 1) nameOwner = document.waypoints;
+        if (looseWaypoints.length === 1) nameOwner = document.waypoints;
         break;
       // GPX 1.0 has the document's name under the root, and GPX 1.1 under metadata.
       case "gpx/name":

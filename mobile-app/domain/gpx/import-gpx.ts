@@ -4,7 +4,8 @@ import { getPathLengthKm } from "../geo/geodesy";
 import { simplifyPath } from "../track/simplify-path";
 import { GpxError, type GpxFailure } from "./gpx-failure";
 import { createGpxParser, type GpxDocument, type GpxPath } from "./gpx-parser";
-import { normalizeName } from "./names";
+import { joinNearSegments } from "./join-segments";
+import { appendNameSuffix, normalizeName } from "./names";
 
 export interface GpxFile {
   byteCount: number;
@@ -60,12 +61,13 @@ async function parseDocument(
 
 /** Loose waypoints beside a route or track are landmarks, so they form a trip only in a file without either. */
 function selectPaths({ name, paths, waypoints }: GpxDocument): GpxPath[] {
-  const nonEmptyPaths = paths.filter((path) => path.points.length > 0);
+  const nonEmptyPaths = paths.filter((path) => path.segments.some((points) => points.length > 0));
   if (nonEmptyPaths.length === 1)
     return nonEmptyPaths.map((path) => ({ ...path, name: path.name.trim() || name }));
   if (nonEmptyPaths.length > 1) return nonEmptyPaths;
-  if (waypoints.points.length === 0) throw new GpxError({ reason: "noPoints" });
-  const singleWaypointName = waypoints.points.length === 1 ? waypoints.name.trim() : "";
+  const waypointCount = waypoints.segments.flat().length;
+  if (waypointCount === 0) throw new GpxError({ reason: "noPoints" });
+  const singleWaypointName = waypointCount === 1 ? waypoints.name.trim() : "";
   return [{ ...waypoints, name: singleWaypointName || name }];
 }
 
@@ -74,17 +76,21 @@ async function importTrips(text: string, options: GpxImportOptions): Promise<Gpx
   if (!document) return { status: "cancelled" };
 
   const trips: ImportedTrip[] = [];
-  for (const { source, name, points } of selectPaths(document)) {
-    if (points.length > LIMITS.pointsPerRoute) await yieldToEventLoop();
-    if (options.signal?.aborted) return { status: "cancelled" };
-    const waypoints = simplifyPath(points, LIMITS.pointsPerRoute);
-    trips.push({
-      source,
-      name: normalizeName(name) || normalizeName(options.getFallbackName(trips.length + 1)),
-      waypoints,
-      distanceKm: getPathLengthKm(waypoints),
-      sourcePointCount: points.length,
-    });
+  for (const [pathIndex, { source, name, segments }] of selectPaths(document).entries()) {
+    const pathName = normalizeName(name) || normalizeName(options.getFallbackName(pathIndex + 1));
+    const parts = joinNearSegments(segments);
+    for (const [partIndex, points] of parts.entries()) {
+      if (points.length > LIMITS.pointsPerRoute) await yieldToEventLoop();
+      if (options.signal?.aborted) return { status: "cancelled" };
+      const waypoints = simplifyPath(points, LIMITS.pointsPerRoute);
+      trips.push({
+        source,
+        name: parts.length > 1 ? appendNameSuffix(pathName, ` (${partIndex + 1}/${parts.length})`) : pathName,
+        waypoints,
+        distanceKm: getPathLengthKm(waypoints),
+        sourcePointCount: points.length,
+      });
+    }
   }
   return { status: "imported", trips };
 }

@@ -13,6 +13,11 @@ export function normalizeName(name: string): string {
   return singleLine.slice(0, LIMITS.nameLength).replace(UNPRINTABLE_CHARACTERS, "").trimEnd();
 }
 
+/** Shortens `name` where the result would exceed the name limit. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  return normalizeName(name.slice(0, LIMITS.nameLength - suffix.length)) + suffix;
+}
+
 export function getGpxFileName(name: string): string {
   const baseName = normalizeName(name.replace(UNSAFE_FILE_NAME_CHARACTERS, " ")).replace(
     /^[. ]+|[. ]+$/g,

@@ -6,7 +6,6 @@ export const MAX_USABLE_ENERGY_RATIO = 0.9;
 
 /** Far above floating-point error and far below anything that a battery reports. */
 const ENERGY_TOLERANCE_KWH = 1e-9;
-const SPEED_STEPS_PER_KMH = 10;
 
 export interface TripEstimate {
   /** The planning speed, clamped to the table. */
@@ -46,16 +45,18 @@ export function isWithinRange(energyKWh: number, remainingKWh: number): boolean 
   return energyKWh <= remainingKWh * MAX_USABLE_ENERGY_RATIO + ENERGY_TOLERANCE_KWH;
 }
 
-/** The highest multiple of 0.1 km/h at which the trip is within range, or null if the table has none. */
+/** The highest multiple of `stepKmh` at which the trip is within range, or null if the table has none. */
 export function findFastestSpeedKmh(
   distanceKm: number,
   table: readonly ModelTableRow[],
   remainingKWh: number,
+  stepKmh = 0.1,
 ): number | null {
+  const stepsPerKmh = 1 / stepKmh;
   const { minKmh, maxKmh } = getPlanningSpeedRange(table);
   // A scan, not a bisection: a planing hull uses less energy a kilometre at some higher speeds.
-  for (let step = Math.floor(maxKmh * SPEED_STEPS_PER_KMH); step / SPEED_STEPS_PER_KMH >= minKmh; step -= 1) {
-    const speedKmh = step / SPEED_STEPS_PER_KMH;
+  for (let step = Math.floor(maxKmh * stepsPerKmh); step / stepsPerKmh >= minKmh; step -= 1) {
+    const speedKmh = step / stepsPerKmh;
     if (isWithinRange(estimateTrip(distanceKm, table, speedKmh).energyKWh, remainingKWh)) return speedKmh;
   }
   return null;

@@ -1,6 +1,100 @@
-import type { ReactElement } from "react";
-import { TabPage } from "@/components/common/page";
+import type { Poi } from "@leeway/contract/pois";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MapToolbar } from "@/components/map/map-toolbar";
+import { SPACE } from "@/design-system";
+import { getBoundsCenter } from "@/domain/map/bounds";
+import { getPlaceCamera } from "@/domain/map/cameras";
+import type { MapRegion } from "@/domain/ports/map-view";
+import { LocateButton } from "@/screens/map/locate-button";
+import { MapCanvas } from "@/screens/map/map-canvas";
+import { MapNotices } from "@/screens/map/map-notices";
+import { MapOptionsSheet } from "@/screens/map/map-options-sheet";
+import { PoiSheet } from "@/screens/map/poi-sheet";
+import { TripPanel } from "@/screens/map/trip-panel";
+import { useMapCamera } from "@/screens/map/use-map-camera";
+import { usePlanEditor } from "@/screens/map/use-plan-editor";
+import { usePoiEntries } from "@/screens/map/use-poi-entries";
+import { WaypointSheet } from "@/screens/map/waypoint-sheet";
+import { PlaceSearchSheet } from "@/screens/places/place-search-sheet";
+
+/** The toolbar and the disclaimer. */
+const TOP_CONTROLS_HEIGHT = 90;
+/** Of a trip without notices. The map keeps this much free, so that it stays still as a plan begins. */
+const SUMMARY_HEIGHT = 242;
+/** Of the window's height. A taller summary shows in full once the panel is expanded. */
+const MAX_COLLAPSED_RATIO = 0.45;
+
+type OpenSheet =
+  { kind: "search" | "options" } | { kind: "poi"; poi: Poi } | { kind: "waypoint"; key: string };
 
 export function MapScreen(): ReactElement {
-  return <TabPage title="Map">{null}</TabPage>;
+  const navigation = useNavigation();
+  const topInset = useSafeAreaInsets().top + SPACE.xs;
+  const maxCollapsedHeight = useWindowDimensions().height * MAX_COLLAPSED_RATIO;
+  const camera = useMapCamera();
+  const { appendWaypoint } = usePlanEditor();
+  const [region, setRegion] = useState<MapRegion | null>(null);
+  const [summaryHeight, setSummaryHeight] = useState(SUMMARY_HEIGHT);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const pois = usePoiEntries(region);
+  const closeSheet = (): void => setSheet(null);
+
+  const collapsedHeight = Math.min(summaryHeight, maxCollapsedHeight);
+  const bottomPadding = Math.min(Math.max(summaryHeight, SUMMARY_HEIGHT), maxCollapsedHeight);
+
+  return (
+    <View style={styles.screen}>
+      <MapCanvas
+        camera={camera}
+        padding={{ top: topInset + TOP_CONTROLS_HEIGHT, right: 0, bottom: bottomPadding, left: 0 }}
+        region={region}
+        poiEntries={pois.entries}
+        onRegionChange={setRegion}
+        onPoiPress={(poi) => setSheet({ kind: "poi", poi })}
+        onWaypointPress={(key) => setSheet({ kind: "waypoint", key })}
+      />
+      <View style={[styles.topControls, { top: topInset }]}>
+        <MapToolbar
+          onSearch={() => setSheet({ kind: "search" })}
+          onOpenTrips={() => navigation.navigate("Trips")}
+          onOpenOptions={() => setSheet({ kind: "options" })}
+        />
+        <MapNotices pois={pois} />
+      </View>
+      <View style={[styles.locate, { bottom: collapsedHeight + SPACE.m }]}>
+        <LocateButton onLocate={camera.showOwnPosition} />
+      </View>
+      <TripPanel
+        collapsedHeight={collapsedHeight}
+        topInset={topInset}
+        onSummaryLayout={setSummaryHeight}
+        onAddAtCenter={() => region && appendWaypoint(getBoundsCenter(region.bounds))}
+        onShowWaypoint={(center) => camera.moveCamera({ kind: "center", center })}
+      />
+      {sheet?.kind === "search" && (
+        <PlaceSearchSheet
+          onSelect={(place) => camera.moveCamera(getPlaceCamera(place))}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === "options" && <MapOptionsSheet onClose={closeSheet} />}
+      {sheet?.kind === "poi" && <PoiSheet poi={sheet.poi} onClose={closeSheet} />}
+      {sheet?.kind === "waypoint" && <WaypointSheet waypointKey={sheet.key} onClose={closeSheet} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  topControls: {
+    position: "absolute",
+    left: SPACE.margin,
+    right: SPACE.margin,
+    gap: SPACE.s,
+    pointerEvents: "box-none",
+  },
+  locate: { position: "absolute", right: SPACE.margin },
+});

@@ -49,6 +49,8 @@ export interface PlannerStore extends ReadableStore<PlannerState> {
   /** Replaces the trip that was opened, if any. Throws as `TripStore.savePath` does. */
   saveTrip(name: string, estKWh: number): void;
   closePlan(): void;
+  /** Also takes the trip off the map, unless it has unsaved changes there. */
+  deleteTrip(id: string): void;
 }
 
 export function hasUnsavedChanges({ plan, isModified }: PlannerState): boolean {
@@ -89,6 +91,11 @@ export function createPlannerStore(userStorage: StorageScope, trips: TripStore):
       const plan = update(store.getState().plan);
       if (plan && plan !== store.getState().plan) updateState({ plan, isModified: true });
       return plan !== null;
+    },
+    deleteTrip(id) {
+      trips.remove(id);
+      const { tripId, isModified } = store.getState();
+      if (tripId === id && !isModified) closePlan();
     },
     openTrip(trip) {
       loadTrip(trip);

@@ -7,6 +7,7 @@ import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
 import { simplifyPath } from "@/domain/track/simplify-path";
 import { getPlanningBoat } from "@/domain/trips/planning-boat";
 import { estimateTrip } from "@/domain/trips/trip-energy";
+import { UserInputError } from "@/domain/user-input-error";
 import type { CoreStores } from "@/stores/core-stores";
 import { listOutboards } from "@/stores/product-store";
 import { createSyncedCollection, type SyncedCollection } from "@/stores/sync/synced-collection";
@@ -18,10 +19,12 @@ export interface PlanDetails extends Pick<Trip, "estKWh" | "planningSpeedKmh"> {
   tripId: string | null;
 }
 
-/** `savePath` and `rename` throw `UserInputError` for an invalid name or a full collection. */
+/** Saving and renaming throw `UserInputError` for an invalid name or a full collection. */
 export interface TripStore extends Omit<SyncedCollection<Trip>, "save"> {
   /** A path above the waypoint limit is simplified. */
   savePath(name: string, path: readonly Coordinate[], details?: PlanDetails): Trip;
+  /** Saves none of them unless there is room for all. */
+  savePaths(paths: readonly Pick<Trip, "name" | "waypoints">[]): void;
   rename(id: string, name: string): void;
   /** Fires when a path is saved on this phone. */
   onSavePath(listener: Listener<Trip>): Unsubscribe;
@@ -49,24 +52,31 @@ export function createTripStore(
     return estimateTrip(distanceKm, model.table, model.planningRow.speedKmh).energyKWh;
   }
 
+  function savePath(name: string, path: readonly Coordinate[], details?: PlanDetails): Trip {
+    const previous = trips.getState().get(details?.tripId ?? "");
+    const waypoints = simplifyPath(path, LIMITS.pointsPerRoute);
+    const distanceKm = getPathLengthKm(waypoints);
+    const trip = trips.save({
+      id: previous?.id ?? createId(),
+      createdAt: previous?.createdAt ?? new Date().toISOString(),
+      name,
+      waypoints,
+      distanceKm,
+      estKWh: details?.estKWh ?? estimateEnergyKWh(distanceKm),
+      planningSpeedKmh: details?.planningSpeedKmh,
+    });
+    savedPaths.emit(trip);
+    return trip;
+  }
+
   return {
     ...trips,
     onSavePath: savedPaths.subscribe,
-    savePath(name, path, details) {
-      const previous = trips.getState().get(details?.tripId ?? "");
-      const waypoints = simplifyPath(path, LIMITS.pointsPerRoute);
-      const distanceKm = getPathLengthKm(waypoints);
-      const trip = trips.save({
-        id: previous?.id ?? createId(),
-        createdAt: previous?.createdAt ?? new Date().toISOString(),
-        name,
-        waypoints,
-        distanceKm,
-        estKWh: details?.estKWh ?? estimateEnergyKWh(distanceKm),
-        planningSpeedKmh: details?.planningSpeedKmh,
-      });
-      savedPaths.emit(trip);
-      return trip;
+    savePath,
+    savePaths(paths) {
+      if (trips.getState().size + paths.length > tripCollection.maxCount)
+        throw new UserInputError(tripCollection.limitMessage);
+      for (const { name, waypoints } of paths) savePath(name, waypoints);
     },
     rename(id, name) {
       const trip = trips.getState().get(id);

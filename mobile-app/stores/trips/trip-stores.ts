@@ -1,6 +1,7 @@
 import type { Ports } from "@/domain/ports/ports";
 import type { CoreStores } from "@/stores/core-stores";
 import { createMapSettingsStore, type MapSettingsStore } from "@/stores/trips/map-settings-store";
+import { startOfflineCaching } from "@/stores/trips/offline-data";
 import { createPlannerStore, type PlannerStore } from "@/stores/trips/planner-store";
 import { createPoiStore, type PoiStore } from "@/stores/trips/poi-store";
 import { createTripStore, type TripStore } from "@/stores/trips/trip-store";
@@ -17,5 +18,6 @@ export function createTripStores(ports: Ports, stores: CoreStores & WeatherStore
   const mapSettings = createMapSettingsStore(stores.userStorage);
   const trips = createTripStore(stores, mapSettings, ports.createId);
   const pois = createPoiStore(stores);
+  startOfflineCaching(stores, trips, pois);
   return { trips, pois, mapSettings, planner: createPlannerStore(stores.userStorage, trips) };
 }

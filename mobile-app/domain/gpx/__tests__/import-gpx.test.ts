@@ -30,7 +30,18 @@ describe("trips", () => {
     ]);
   });
 
-  it("joins the segments of a track", async () => {
+  it("offers segments that lie far apart as separate trips", async () => {
+    const farSegment = '<trkseg><trkpt lat="47.7" lon="9.2"/></trkseg>';
+
+    const trips = await importTrips(`<trk><name>Log</name>${SEGMENT}${farSegment}</trk>`);
+
+    expect(trips).toMatchObject([
+      { name: "Log (1/2)", distanceKm: 0 },
+      { name: "Log (2/2)", distanceKm: 0 },
+    ]);
+  });
+
+  it("joins the segments of a track that follow on from each other", async () => {
     const [trip] = await importTrips(`<trk>${SEGMENT}<trkseg/>${SEGMENT}</trk>`);
 
     expect(trip.waypoints).toHaveLength(2);

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  type GlyphName,
+  getSurfaceColor,
+  Icon,
+  RADIUS,
+  SPACE,
+  type Tone,
+  useColors,
+} from "@/design-system";
+
+interface MapBannerProps {
+  icon: GlyphName;
+  label: string;
+  tone?: Tone;
+}
+
+/** One line over the map, which lets touches through. */
+export function MapBanner({ icon, label, tone = "neutral" }: MapBannerProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.banner, { backgroundColor: getSurfaceColor(colors, tone) }]}>
+      <Icon name={icon} size={16} color={colors[tone].accent} />
+      <AppText variant="tag" maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: SPACE.gap,
+    paddingVertical: 6,
+    borderRadius: RADIUS.tile,
+    pointerEvents: "none",
+  },
+  label: { flexShrink: 1, fontSize: 12 },
+});

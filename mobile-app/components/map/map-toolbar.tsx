@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, Icon, RADIUS, RoundButton, SPACE, Touchable, useColors } from "@/design-system";
+import { t } from "@/i18n";
+
+interface MapToolbarProps {
+  onSearch(): void;
+  onOpenTrips(): void;
+  onOpenOptions(): void;
+}
+
+export function MapToolbar({ onSearch, onOpenTrips, onOpenOptions }: MapToolbarProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.toolbar}>
+      <Touchable onPress={onSearch} style={[styles.search, { backgroundColor: colors.card }]}>
+        <Icon name="search" color={colors.foregroundTertiary} />
+        <AppText
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          color={colors.foregroundTertiary}
+          style={styles.label}
+        >
+          {t("map.findPlace")}
+        </AppText>
+      </Touchable>
+      <RoundButton icon="route" label={t("trips.title")} onPress={onOpenTrips} />
+      <RoundButton icon="layers" label={t("map.layers.title")} onPress={onOpenOptions} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", gap: SPACE.s },
+  search: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.margin,
+    borderRadius: RADIUS.round,
+  },
+  label: { flexShrink: 1, fontSize: 16 },
+});

@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { DiscardPlanSheet } from "@/components/trips/discard-plan-sheet";
+import { useStores } from "@/composition/app-context";
+import { ActionButton, type ActionButtonProps, SPACE } from "@/design-system";
+import { isOneWayPlan } from "@/domain/trips/trip-plan";
+import { t } from "@/i18n";
+import { usePlanEditor } from "@/screens/map/use-plan-editor";
+import { hasUnsavedChanges } from "@/stores/trips/planner-store";
+
+function PlanAction(props: ActionButtonProps): ReactElement {
+  return (
+    <View style={styles.action}>
+      <ActionButton variant="tonal" isCompact {...props} />
+    </View>
+  );
+}
+
+export function PlanActions({ onAddAtCenter }: { onAddAtCenter(): void }): ReactElement {
+  const { planner } = useStores();
+  const { appendWayBack } = usePlanEditor();
+  const isOneWay = useStore(planner, ({ plan }) => isOneWayPlan(plan));
+  const canDiscard = useStore(planner, hasUnsavedChanges);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  return (
+    <View style={styles.actions}>
+      <PlanAction label={t("trips.panel.addAtCenter")} icon="add-location-alt" onPress={onAddAtCenter} />
+      {isOneWay && (
+        <PlanAction label={t("trips.panel.addWayBack")} icon="u-turn-left" onPress={appendWayBack} />
+      )}
+      {canDiscard && (
+        <PlanAction label={t("trips.panel.discard")} icon="close" onPress={() => setIsDiscarding(true)} />
+      )}
+      {isDiscarding && (
+        <DiscardPlanSheet onConfirm={planner.closePlan} onClose={() => setIsDiscarding(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
+  action: { flexGrow: 1 },
+});

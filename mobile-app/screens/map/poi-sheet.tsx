@@ -1,0 +1,76 @@
+import type { Poi } from "@leeway/contract/pois";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useFormatter } from "@/components/common/formatter-context";
+import { Sheet } from "@/components/common/sheet";
+import { POI_APPEARANCE } from "@/components/map/poi-appearance";
+import { useStores } from "@/composition/app-context";
+import { useLinkOpener } from "@/composition/use-link-opener";
+import { ActionButton, AppText, ListGroup, ListRow, Pill, SPACE } from "@/design-system";
+import { getDistanceKm } from "@/domain/geo/geodesy";
+import { t } from "@/i18n";
+import { DealerDetailsRow } from "@/screens/map/dealer-details-row";
+import { usePlanEditor } from "@/screens/map/use-plan-editor";
+
+export function PoiSheet({ poi, onClose }: { poi: Poi; onClose(): void }): ReactElement {
+  const formatter = useFormatter();
+  const openLink = useLinkOpener();
+  const { appendWaypoint } = usePlanEditor();
+  const distance = useStore(
+    useStores().location,
+    ({ position }) => position && formatter.formatDistance(getDistanceKm(position, poi)).text,
+  );
+  const { kind, name, address, cuisine, openingHours, hasFee, phone, website } = poi;
+
+  function addToTrip(): void {
+    appendWaypoint(poi);
+    onClose();
+  }
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <View style={styles.pills}>
+        <Pill {...POI_APPEARANCE[kind]} label={t(`map.poi.${kind}`)} />
+        {distance && <Pill icon="near-me" isRaised label={t("map.poi.distance", { distance })} />}
+      </View>
+      <ListGroup>
+        {address ? <ListRow icon="place" title={address} /> : null}
+        {cuisine ? <ListRow icon="restaurant-menu" title={cuisine} /> : null}
+        {openingHours ? (
+          <ListRow icon="schedule" title={openingHours} subtitle={t("map.poi.openingHours")} />
+        ) : null}
+        {hasFee !== null && (
+          <ListRow icon="payments" title={t(hasFee ? "map.poi.hasFee" : "map.poi.isFree")} />
+        )}
+        {phone ? (
+          <ListRow
+            icon="call"
+            title={phone}
+            subtitle={t("map.poi.call")}
+            onPress={() => openLink((links) => links.openDialer(phone))}
+          />
+        ) : null}
+        {website ? (
+          <ListRow
+            icon="language"
+            title={t("map.poi.website")}
+            onPress={() => openLink((links) => links.openUrl(website))}
+          />
+        ) : null}
+        {kind === "dealer" && <DealerDetailsRow poi={poi} onLeave={onClose} />}
+      </ListGroup>
+      <ActionButton label={t("map.poi.addToTrip")} icon="add-location-alt" onPress={addToTrip} />
+      {kind !== "dealer" && (
+        <AppText variant="caption" style={styles.credit}>
+          {t("map.poi.credit")}
+        </AppText>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
+  credit: { textAlign: "center" },
+});

@@ -1,0 +1,37 @@
+import type { Poi } from "@leeway/contract/pois";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useStores } from "@/composition/app-context";
+import { WORLD_BOUNDS } from "@/domain/map/bounds";
+import { type ClusterEntry, createClusterIndex } from "@/domain/map/clustering";
+import type { MapRegion } from "@/domain/ports/map-view";
+import { listSavedPois } from "@/stores/trips/poi-store";
+
+/** Farther out, one response could hold only a small part of the points in view. */
+const MIN_POI_ZOOM = 7;
+
+export interface PoiEntries {
+  entries: ClusterEntry<Poi>[];
+  hasFailed: boolean;
+  retry(): void;
+}
+
+/** The clustered points of the enabled layers in `region`. Without an answer from the server, the saved ones. */
+export function usePoiEntries(region: MapRegion | null): PoiEntries {
+  const { pois, mapSettings } = useStores();
+  const layers = useStore(mapSettings, (settings) => settings.layers);
+  const savedAreas = useStore(pois);
+  const isEnabled = region !== null && region.zoom >= MIN_POI_ZOOM && Object.values(layers).includes(true);
+  const { data, isError, refetch } = useQuery({
+    ...pois.createQuery(region?.bounds ?? WORLD_BOUNDS),
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+  });
+  const index = useMemo(
+    () => createClusterIndex((data ?? listSavedPois(savedAreas)).filter(({ kind }) => layers[kind])),
+    [data, savedAreas, layers],
+  );
+  const entries = useMemo(() => (isEnabled ? index.getEntries(region) : []), [isEnabled, index, region]);
+  return { entries, hasFailed: isEnabled && isError, retry: () => void refetch() };
+}
