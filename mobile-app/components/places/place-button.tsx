@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { AppText, Icon, RADIUS, SPACE, Touchable, useColors } from "@/design-system";
 import { t } from "@/i18n";
+
+/** The margins, the back button and the gaps of the header row. */
+const HEADER_FRAME_WIDTH = 100;
+/** A one-word title, at the default text size. */
+const TITLE_WIDTH = 110;
+const MAX_TITLE_SCALE = 1.4;
 
 interface PlaceButtonProps {
   /** Null for the phone's position; undefined while there is no place. */
@@ -11,12 +17,14 @@ interface PlaceButtonProps {
 
 /** Names the place that a screen is about, in its header. */
 export function PlaceButton({ name, onPress }: PlaceButtonProps): ReactElement {
-  const label = name === null ? t("places.position") : name;
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = width - HEADER_FRAME_WIDTH - TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE);
+  const label = name === null ? t("places.nearMe") : name;
   return (
     <Touchable
       aria-label={label ? t("places.changePlace", { name: label }) : t("places.title")}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: useColors().card }]}
+      style={[styles.button, { maxWidth, backgroundColor: useColors().card }]}
     >
       <Icon name={name === null ? "near-me" : "place"} size={18} />
       <AppText variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
@@ -28,11 +36,10 @@ export function PlaceButton({ name, onPress }: PlaceButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
-    maxWidth: "43%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.gap,
+    paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.round,
   },
   label: { flexShrink: 1 },

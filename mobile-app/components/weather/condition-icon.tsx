@@ -35,7 +35,7 @@ export function ConditionIcon({ condition, isNight }: ConditionIconProps): React
     </>
   );
   return (
-    <Svg width={30} height={30} viewBox="0 0 32 32">
+    <Svg width={28} height={28} viewBox="0 0 32 32">
       {condition === "clear" && sky}
       {condition === "partlyCloudy" && <G transform="translate(10 -1) scale(0.7)">{sky}</G>}
       {condition === "partlyCloudy" && (

@@ -11,11 +11,11 @@ export function StepRow({ step }: { step: StepViewModel }): ReactElement {
   const { icon, tone } = WIND_APPEARANCE[step.windLevel];
   return (
     <View accessible aria-label={step.spokenText} style={styles.row}>
-      <AppText variant="caption" color={colors.foreground} style={[styles.time, { width: 40 * fontScale }]}>
+      <AppText variant="caption" color={colors.foreground} style={[styles.time, { width: 38 * fontScale }]}>
         {step.time}
       </AppText>
       <ConditionIcon condition={step.condition} isNight={step.isNight} />
-      <View style={[styles.sky, { flexBasis: 56 * fontScale }]}>
+      <View style={[styles.sky, { flexBasis: 80 * fontScale }]}>
         <AppText variant="rowTitle">{step.temperature}</AppText>
         <AppText variant="secondary">{step.description}</AppText>
       </View>
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   time: { fontFamily: FONTS.monoBold },
   sky: { flexGrow: 1 },
   wind: {
-    minWidth: 82,
+    minWidth: 76,
     minHeight: 48,
     alignItems: "center",
     justifyContent: "center",

@@ -10,15 +10,13 @@ export const compass = {
   variation: "Magnetic variation here: {{degrees}}° {{side}}",
   calibrate: {
     title: "Calibrate the compass",
-    detail: "Move your phone in a figure of eight, away from metal",
+    detail: "Move your phone in a figure of eight",
   },
   needsPosition: {
     title: "True heading needs your position",
-    undetermined: "Showing magnetic until you allow location.",
-    denied: "Showing magnetic, because location is off.",
+    undetermined: "Showing magnetic. Tap to allow location.",
+    denied: "Showing magnetic. Tap to turn on location in the settings.",
     granted: "Showing magnetic until your phone finds it.",
-    allow: "Allow",
-    settings: "Settings",
   },
   unavailable: {
     title: "No compass on this phone",

@@ -8,7 +8,7 @@ export const dealers = {
     title: "No dealers listed",
     message: "The dealer directory is empty at the moment. Try again later.",
   },
-  authorised: "Authorised dealer",
+  authorised: "Authorised",
   distance: "{{distance}} away",
   call: "Call",
   email: "E-mail",

@@ -7,6 +7,7 @@ export const places = {
   noMatchHint: "Check the spelling, or try a town nearby.",
   credit: "Place names: GeoNames, CC BY 4.0",
   position: "Your position",
+  nearMe: "Near me",
   usePosition: "Use my position",
   typePlace: "Type a place",
   choosePlace: "Place",

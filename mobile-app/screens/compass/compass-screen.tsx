@@ -28,11 +28,8 @@ export function CompassScreen(): ReactElement {
 
   const declinationDeg = position && reference === "true" ? getDeclinationDeg(position) : null;
   const permissionActions = {
-    undetermined: { label: t("compass.needsPosition.allow"), onPress: requestPermission },
-    denied: {
-      label: t("compass.needsPosition.settings"),
-      onPress: () => openLink((links) => links.openAppSettings()),
-    },
+    undetermined: requestPermission,
+    denied: () => openLink((links) => links.openAppSettings()),
     granted: undefined,
   };
 
@@ -54,6 +51,12 @@ export function CompassScreen(): ReactElement {
             }
             reference={declinationDeg === null ? "magnetic" : "true"}
           />
+          <ChoiceTabs<NorthReference>
+            label={t("compass.reference")}
+            options={REFERENCES.map((value) => ({ value, label: t(`compass.references.${value}`) }))}
+            value={reference}
+            onChange={setReference}
+          />
           {needsCalibration && (
             <Notice
               tone="warning"
@@ -62,19 +65,13 @@ export function CompassScreen(): ReactElement {
               detail={t("compass.calibrate.detail")}
             />
           )}
-          <ChoiceTabs<NorthReference>
-            label={t("compass.reference")}
-            options={REFERENCES.map((value) => ({ value, label: t(`compass.references.${value}`) }))}
-            value={reference}
-            onChange={setReference}
-          />
           {reference === "true" && !position && (
             <Notice
               tone="water"
               icon="location-searching"
               title={t("compass.needsPosition.title")}
               detail={t(`compass.needsPosition.${permission}`)}
-              action={permissionActions[permission]}
+              onPress={permissionActions[permission]}
             />
           )}
         </>

@@ -1,0 +1,79 @@
+import { setLocationPermission } from "../location-steps";
+import type { AppDriver, ScreenshotState } from "../screenshot-state";
+
+const DEALER_NAME = "Seewind Bootstechnik";
+
+async function openDealers(app: AppDriver): Promise<void> {
+  await app.continueAsGuest();
+  await app.navigate("Dealers");
+}
+
+async function preferDealer(app: AppDriver): Promise<void> {
+  await openDealers(app);
+  await app.press(DEALER_NAME);
+  await app.press("Set as preferred");
+}
+
+async function openProfile(app: AppDriver): Promise<void> {
+  await preferDealer(app);
+  await app.press("Back");
+  await app.press("Back");
+  await app.openTab("Profile");
+}
+
+export const STATES: ScreenshotState[] = [
+  {
+    name: "dealers-list",
+    async prepare(app) {
+      await preferDealer(app);
+      await app.press("Back");
+    },
+  },
+  {
+    name: "dealers-detail",
+    async prepare(app) {
+      await openDealers(app);
+      await app.press(DEALER_NAME);
+    },
+  },
+  { name: "dealers-detail-preferred", prepare: preferDealer },
+  { name: "dealers-profile", prepare: openProfile },
+  {
+    name: "dealers-contact",
+    async prepare(app) {
+      await openProfile(app);
+      await app.press(/^Contact$/);
+    },
+  },
+  {
+    name: "dealers-loading",
+    async prepare(app) {
+      app.backend.fakeApi.switches.delayMs = 9_000;
+      await openDealers(app);
+    },
+  },
+  {
+    name: "dealers-location-denied",
+    async prepare(app) {
+      await setLocationPermission(app, "denied");
+      await openDealers(app);
+    },
+  },
+  {
+    name: "dealers-empty",
+    async prepare(app) {
+      await app.backend.repositories.dealers.importBatches([], "replace");
+      await openDealers(app);
+      await app.waitForText("No dealers listed");
+    },
+  },
+  {
+    name: "dealers-offline",
+    async prepare(app) {
+      await app.signIn();
+      await app.setOnline(false);
+      await app.navigate("Dealers");
+      await app.waitForText("Needs connection");
+    },
+  },
+];
