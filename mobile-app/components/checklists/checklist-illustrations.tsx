@@ -56,7 +56,7 @@ export function BlankListIllustration(): ReactElement {
 export function CompletedListIllustration(): ReactElement {
   return (
     <IllustrationFrame tone="warning">
-      <Circle cx={170} cy={44} r={22} fill={useHighlightColor()} />
+      <Circle cx={192} cy={70} r={20} fill={useHighlightColor()} />
       <Hills level={124} />
       <Water level={124} />
       <Boat transform="translate(52 130) scale(0.8)" />

@@ -14,6 +14,7 @@ import { sortItems } from "@/domain/checklists/checklist-items";
 import { t } from "@/i18n";
 import { RunRecordPage } from "@/screens/checklists/checklist-record-screen";
 import { CreateChecklistSheet } from "@/screens/checklists/create-checklist-sheet";
+import { EarlierDayNotice } from "@/screens/checklists/earlier-day-notice";
 import { RunProgress } from "@/screens/checklists/run-progress";
 import { findTemplate } from "@/stores/checklists/template-store";
 
@@ -99,6 +100,7 @@ function ActiveRunPage({ template, onComplete }: ActiveRunPageProps): ReactEleme
     >
       <RunProgress template={template} onSave={saveIfChecked} />
       <GroupedList
+        header={<EarlierDayNotice templateId={template.id} />}
         sections={[{ items: sortItems(template.items) }]}
         getKey={({ id }) => id}
         renderRow={(item) => <RunRow templateId={template.id} item={item} onToggle={toggleItem} />}

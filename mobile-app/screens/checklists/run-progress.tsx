@@ -1,16 +1,11 @@
 import type { ChecklistTemplate } from "@leeway/contract/checklists";
-import { isSameDay } from "date-fns/isSameDay";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
-import { describeInstant } from "@/components/common/describe-instant";
-import { useFormatter } from "@/components/common/formatter-context";
-import { useNow } from "@/components/common/use-now";
 import { useStores } from "@/composition/app-context";
-import { ActionButton, LevelCard, Notice, RoundButton, SPACE } from "@/design-system";
+import { ActionButton, LevelCard, RoundButton, SPACE } from "@/design-system";
 import { isFullyChecked, listCheckedIds } from "@/domain/checklists/checklist-runs";
-import { MS_PER_MINUTE } from "@/domain/units/conversions";
 import { t } from "@/i18n";
 
 interface RunProgressProps {
@@ -21,8 +16,6 @@ interface RunProgressProps {
 
 export function RunProgress({ template: { id, items }, onSave }: RunProgressProps): ReactElement {
   const { activeChecklistRuns } = useStores();
-  const formatter = useFormatter();
-  const nowMs = useNow(MS_PER_MINUTE);
   const run = useStore(activeChecklistRuns, (runs) => runs.get(id));
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const checkedCount = listCheckedIds(items, run).length;
@@ -47,15 +40,6 @@ export function RunProgress({ template: { id, items }, onSave }: RunProgressProp
           />
         </View>
       )}
-      {run && !isSameDay(run.startedAt, nowMs) && (
-        <Notice
-          tone="warning"
-          icon="schedule"
-          title={t("checklists.run.recheck")}
-          detail={describeInstant(formatter, run.startedAt, nowMs)}
-          onPress={() => setIsConfirmingRestart(true)}
-        />
-      )}
       {isFullyChecked(items, run) && <ActionButton label={t("checklists.run.save")} onPress={onSave} />}
       {isConfirmingRestart && (
         <ConfirmationSheet
@@ -71,6 +55,6 @@ export function RunProgress({ template: { id, items }, onSave }: RunProgressProp
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACE.gap, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.gap },
+  stack: { gap: SPACE.gap, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.xs },
   restart: { position: "absolute", top: SPACE.card, right: SPACE.margin + SPACE.card },
 });

@@ -1,0 +1,26 @@
+import { isSameDay } from "date-fns/isSameDay";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { describeInstant } from "@/components/common/describe-instant";
+import { useFormatter } from "@/components/common/formatter-context";
+import { useNow } from "@/components/common/use-now";
+import { useStores } from "@/composition/app-context";
+import { Notice } from "@/design-system";
+import { MS_PER_MINUTE } from "@/domain/units/conversions";
+import { t } from "@/i18n";
+
+/** Warns that a resumed run may no longer describe the boat. */
+export function EarlierDayNotice({ templateId }: { templateId: string }): ReactElement | null {
+  const formatter = useFormatter();
+  const nowMs = useNow(MS_PER_MINUTE);
+  const startedAt = useStore(useStores().activeChecklistRuns, (runs) => runs.get(templateId)?.startedAt);
+  if (!startedAt || isSameDay(startedAt, nowMs)) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="schedule"
+      title={t("checklists.run.earlierDayTitle")}
+      detail={t("checklists.run.earlierDayDetail", { time: describeInstant(formatter, startedAt, nowMs) })}
+    />
+  );
+}
