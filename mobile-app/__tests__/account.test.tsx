@@ -109,7 +109,9 @@ describe("Delete account", () => {
 
     await press("Delete my account");
 
-    expect(screen.getByText("Deletion failed. Nothing was removed from this phone.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Deletion did not complete. Nothing was removed from this phone."),
+    ).toBeOnTheScreen();
     expect(stores.session.getState()).toMatchObject({ status: "signedIn", email: OWNER_EMAIL });
   });
 });

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { navigationRef } from "@/navigation/navigation-ref";
+import { SIMULATED_MODULES } from "../../dev/fakes/module-simulator/module-simulator";
 import {
   advanceTimers,
   navigate,
@@ -110,6 +111,17 @@ it("offers Pair this phone after another phone has removed this one", async () =
   await advanceTimers(6_000);
 
   expect(screen.getByText("Pair this phone")).toBeOnTheScreen();
+});
+
+it("connects to a paired outboard that is not the active one", async () => {
+  const { addPairedOutboard, outboard, stores } = await renderConnectedDetail();
+  await act(() => addPairedOutboard({ serial: "LW11B91C70", module: SIMULATED_MODULES[1] }));
+
+  await press("Connect");
+  await advanceTimers(1_100);
+
+  expect(stores.pairings.getState().activeOutboard?.id).toBe(outboard.id);
+  expect(screen.getByText("Connected")).toBeOnTheScreen();
 });
 
 it("unpairs the module", async () => {

@@ -45,7 +45,7 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
-    name: "product-out-of-range",
+    name: "product-bluetooth-off",
     usesClock: true,
     async prepare(app) {
       await openConnectedOutboard(app);

@@ -78,7 +78,7 @@ export const account = {
     confirmationWord: "DELETE",
     confirmationLabel: "Type “DELETE” to confirm",
     submit: "Delete my account",
-    failed: "Deletion failed. Nothing was removed from this phone.",
+    failed: "Deletion did not complete. Nothing was removed from this phone.",
     done: "Your account has been deleted.",
   },
 } as const;

@@ -26,7 +26,6 @@ export const products = {
   },
   connection: {
     title: "Connection",
-    pairedAt: "Paired {{date}}",
     connect: "Connect",
     pair: "Pair module",
     pairHint: "See battery, range and alarms live",

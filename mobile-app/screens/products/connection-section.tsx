@@ -3,12 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ListGroup, ListRow, Notice, SectionLabel } from "@/design-system";
 import { t } from "@/i18n";
+import { ConnectionNotice } from "@/screens/dashboard/connection-notice";
 import { ModuleRow, OtherPhonesRow, UnpairRow } from "@/screens/products/paired-module-rows";
 import { useOutboardLink } from "@/screens/products/use-outboard-link";
 
 function ConnectionRows({ outboard }: { outboard: Product }): ReactElement {
   const navigation = useNavigation();
-  const { pairingStatus } = useOutboardLink(outboard);
+  const { pairingStatus, connectionStatus } = useOutboardLink(outboard);
   const pairRow = {
     icon: "bluetooth-searching",
     tone: "water",
@@ -19,11 +20,14 @@ function ConnectionRows({ outboard }: { outboard: Product }): ReactElement {
   switch (pairingStatus) {
     case "paired":
       return (
-        <ListGroup>
-          <ModuleRow outboard={outboard} />
-          <OtherPhonesRow outboard={outboard} />
-          <UnpairRow outboard={outboard} />
-        </ListGroup>
+        <>
+          {connectionStatus === "disconnected" && <ConnectionNotice productId={outboard.id} />}
+          <ListGroup>
+            <ModuleRow outboard={outboard} />
+            <OtherPhonesRow outboard={outboard} />
+            <UnpairRow outboard={outboard} />
+          </ListGroup>
+        </>
       );
     case "pairedElsewhere":
       return (

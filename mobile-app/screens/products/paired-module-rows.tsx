@@ -1,9 +1,9 @@
 import type { Product } from "@leeway/contract/products";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { ConfirmedRow } from "@/components/account/confirmed-row";
 import { describeError } from "@/components/common/describe-error";
-import { useFormatter } from "@/components/common/formatter-context";
 import { useStores } from "@/composition/app-context";
 import { ActionButton, ListRow, useSnackbar } from "@/design-system";
 import { t } from "@/i18n";
@@ -18,33 +18,25 @@ const STATUS_APPEARANCES = {
 } as const;
 
 export function ModuleRow({ outboard }: { outboard: Product }): ReactElement | null {
-  const { pairings, connection } = useStores();
-  const { formatDate } = useFormatter();
+  const { pairings } = useStores();
   const { connectionStatus } = useOutboardLink(outboard);
-  const pairing = pairings.findPairing(outboard.id);
-  if (!pairing) return null;
-
-  function connectOutboard(): void {
-    pairings.select(outboard.id);
-    connection.reconnect();
-  }
+  const moduleName = useStore(pairings, () => pairings.findPairing(outboard.id)?.name);
+  if (moduleName === undefined) return null;
 
   const { name, icon, tone } = STATUS_APPEARANCES[connectionStatus];
-  const pairingDate = t("products.connection.pairedAt", { date: formatDate(pairing.pairedAt) });
-  const canConnect = connectionStatus === "idle" || connectionStatus === "disconnected";
   return (
     <ListRow
       icon={icon}
       tone={tone}
-      title={pairing.name}
-      subtitle={`${t(`dashboard.status.${name}`)} · ${pairingDate}`}
+      title={moduleName}
+      subtitle={t(`dashboard.status.${name}`)}
       control={
-        canConnect && (
+        connectionStatus === "idle" && (
           <ActionButton
             isCompact
             variant="tonal"
             label={t("products.connection.connect")}
-            onPress={connectOutboard}
+            onPress={() => pairings.select(outboard.id)}
           />
         )
       }
