@@ -94,6 +94,15 @@ export const STATES: ScreenshotState[] = [
     (app) => openUpdates(app, 25),
     (app) => startUpdate(app, null),
   ),
+  createState("session-ended", openUpdates, async (app) => {
+    await app.page.evaluate(() => preview.stores.session.api.reportUnauthorized());
+    await app.page.waitForFunction(() => preview.navigationRef.getCurrentRoute()?.name === "SignIn");
+    await app.page.evaluate(() => preview.navigationRef.goBack());
+  }),
+  createState("downloading", openUpdates, async (app) => {
+    app.backend.fakeApi.switches.delayMs = 9_000;
+    await startUpdate(app, null);
+  }),
   createState("sending", startSlowTransfer),
   createState("leave", startSlowTransfer, (app) => app.press("Back")),
   createState("restarting", loseRestartingModule),

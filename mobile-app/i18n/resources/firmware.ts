@@ -109,7 +109,7 @@ export const firmware = {
     failed: { title: "Update failed", detail: "{{reason}} Your outboard keeps its current firmware." },
     unconfirmed: {
       title: "Update not confirmed yet",
-      detail: "Version {{version}} was sent. Leeway checks the result when the outboard next connects.",
+      detail: "{{version}} was sent. The next connection shows the result.",
       action: "Dismiss",
     },
     downloadFailed: "Not downloaded",

@@ -119,6 +119,18 @@ describe("during the transfer", () => {
     expect(phone.simulator.getVersions().controlFw).toBe("2.3.1");
   });
 
+  it("aborts when the throttle leaves zero for a single frame", async () => {
+    const phone = await launchReadyPhone();
+    await startSlowUpdate(phone);
+
+    phone.simulator.overrideFrame({ ...READY_FOR_UPDATE, thr: 5 });
+    await vi.advanceTimersByTimeAsync(1_000);
+    phone.simulator.overrideFrame(READY_FOR_UPDATE);
+    await vi.advanceTimersByTimeAsync(UPDATE_DURATION_MS);
+
+    expect(getJob(phone)).toMatchObject({ state: "failed", error: "throttle" });
+  });
+
   it("reports a silent module as a lost connection", async () => {
     const phone = await launchReadyPhone();
     phone.simulator.setTransferRate(2_000);
