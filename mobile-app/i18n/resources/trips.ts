@@ -30,7 +30,7 @@ export const trips = {
     },
     reserve: "{{percent}} reserve",
     fitsAtSpeed: "Fits at {{speed}}",
-    useSpeed: "Use this speed",
+    useSpeed: "Tap to plan at this speed",
     fitsAtNoSpeed: "Too far at any speed",
     fitsAtNoSpeedDetail: "Shorten the trip or charge first.",
     save: "Save trip",

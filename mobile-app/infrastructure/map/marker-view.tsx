@@ -6,7 +6,7 @@ import type { MapMarker, MapTheme } from "@/domain/ports/map-view";
 /** The side of the touch target, which is the same in every state so that the anchor never moves. */
 export const MARKER_SIZE = 48;
 
-const DIAMETERS: Record<MapMarker["kind"], number> = { icon: 28, waypoint: 30, cluster: 34 };
+const DIAMETERS: Record<MapMarker["kind"], number> = { icon: 28, waypoint: 30, cluster: 30 };
 const SELECTED_DIAMETER = 38;
 
 export const Z_INDEXES = { icon: 1, cluster: 1, ringLabel: 2, ownPosition: 3, waypoint: 4, selected: 5 };
@@ -35,6 +35,9 @@ interface MarkerViewProps {
 export function MarkerView({ marker, theme }: MarkerViewProps): ReactElement {
   const diameter = marker.isSelected ? SELECTED_DIAMETER : DIAMETERS[marker.kind];
   const symbol = getMarkerSymbol(marker);
+  // A cluster is hollow, so that its count is not taken for a waypoint's number.
+  const [fillColor, symbolColor] =
+    marker.kind === "cluster" ? [theme.contrastColor, marker.color] : [marker.color, theme.contrastColor];
   return (
     <View
       collapsable={false}
@@ -46,18 +49,18 @@ export function MarkerView({ marker, theme }: MarkerViewProps): ReactElement {
           {
             width: diameter,
             height: diameter,
-            backgroundColor: marker.color,
-            borderColor: theme.contrastColor,
+            backgroundColor: fillColor,
+            borderColor: symbolColor,
           },
         ]}
       >
         {marker.kind === "icon" ? (
-          <MaterialIcons name={marker.icon} size={diameter - 13} color={theme.contrastColor} />
+          <MaterialIcons name={marker.icon} size={diameter - 13} color={symbolColor} />
         ) : (
           <Text
             allowFontScaling={false}
             style={{
-              color: theme.contrastColor,
+              color: symbolColor,
               fontFamily: theme.fontFamily,
               fontSize: symbol.length > 2 ? 11 : 14,
             }}

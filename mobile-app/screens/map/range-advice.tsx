@@ -36,7 +36,8 @@ export function RangeAdvice({
       tone="water"
       icon="speed"
       title={t("trips.panel.fitsAtSpeed", { speed: formatter.formatSpeed(speedKmh).text })}
-      action={{ label: t("trips.panel.useSpeed"), onPress: () => planner.setSpeed(speedKmh) }}
+      detail={t("trips.panel.useSpeed")}
+      onPress={() => planner.setSpeed(speedKmh)}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useStores } from "@/composition/app-context";
 import { WORLD_BOUNDS } from "@/domain/map/bounds";
 import { type ClusterEntry, createClusterIndex } from "@/domain/map/clustering";
 import type { MapRegion } from "@/domain/ports/map-view";
-import { listSavedPois } from "@/stores/trips/poi-store";
+import { listCachedPois } from "@/stores/trips/poi-store";
 
 /** Farther out, one response could hold only a small part of the points in view. */
 const MIN_POI_ZOOM = 7;
@@ -17,9 +17,9 @@ export interface PoiEntries {
   retry(): void;
 }
 
-/** The clustered points of the enabled layers in `region`. Without an answer from the server, the saved ones. */
+/** The clustered points of the enabled layers in `region`. Without an answer from the server, the cached ones. */
 export function usePoiEntries(region: MapRegion | null): PoiEntries {
-  const { pois, mapSettings } = useStores();
+  const { pois, mapSettings, queryClient } = useStores();
   const layers = useStore(mapSettings, (settings) => settings.layers);
   const savedAreas = useStore(pois);
   const isEnabled = region !== null && region.zoom >= MIN_POI_ZOOM && Object.values(layers).includes(true);
@@ -29,8 +29,11 @@ export function usePoiEntries(region: MapRegion | null): PoiEntries {
     placeholderData: keepPreviousData,
   });
   const index = useMemo(
-    () => createClusterIndex((data ?? listSavedPois(savedAreas)).filter(({ kind }) => layers[kind])),
-    [data, savedAreas, layers],
+    () =>
+      createClusterIndex(
+        (data ?? listCachedPois(savedAreas, queryClient)).filter(({ kind }) => layers[kind]),
+      ),
+    [data, savedAreas, queryClient, layers],
   );
   const entries = useMemo(() => (isEnabled ? index.getEntries(region) : []), [isEnabled, index, region]);
   return { entries, hasFailed: isEnabled && isError, retry: () => void refetch() };

@@ -12,7 +12,8 @@ export function startOfflineCaching(
   pois: PoiStore,
 ): void {
   const pendingTrips = userStorage.createCollection("uncached-trips", z.object({ id: z.string() }));
-  let isRunning = false;
+  let lastRun = Promise.resolve();
+  let isRunQueued = false;
 
   async function cacheTrip({ name, waypoints }: Trip): Promise<boolean> {
     const [start] = waypoints;
@@ -25,27 +26,26 @@ export function startOfflineCaching(
 
   /** One trip at a time, since an import can add hundreds. It stops at the first failure. */
   async function cachePendingTrips(): Promise<void> {
-    if (isRunning) return;
-    isRunning = true;
-    try {
-      for (;;) {
-        const [entry] = pendingTrips.getState().values();
-        if (!entry) return;
-        const trip = trips.getState().get(entry.id);
-        if (trip && !(await cacheTrip(trip))) return;
-        // A trip that was saved again meanwhile has a new entry, and is cached again.
-        if (pendingTrips.getState().get(entry.id) === entry) pendingTrips.remove(entry.id);
-      }
-    } finally {
-      isRunning = false;
+    isRunQueued = false;
+    for (const entry of pendingTrips.getState().values()) {
+      const trip = trips.getState().get(entry.id);
+      if (trip && !(await cacheTrip(trip))) return;
+      // A trip that was saved again meanwhile has a new entry, which the next run handles.
+      if (pendingTrips.getState().get(entry.id) === entry) pendingTrips.remove(entry.id);
     }
+  }
+
+  function queueRun(): void {
+    if (isRunQueued) return;
+    isRunQueued = true;
+    lastRun = lastRun.then(cachePendingTrips, cachePendingTrips);
   }
 
   trips.onSavePath(({ id }) => {
     pendingTrips.put(id, { id });
-    void cachePendingTrips();
+    queueRun();
   });
-  userStorage.subscribe(cachePendingTrips);
-  systemStatus.onOnline(cachePendingTrips);
-  systemStatus.onForeground(cachePendingTrips);
+  userStorage.subscribe(queueRun);
+  systemStatus.onOnline(queueRun);
+  systemStatus.onForeground(queueRun);
 }

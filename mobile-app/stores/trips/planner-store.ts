@@ -43,7 +43,7 @@ export interface PlannerStore extends ReadableStore<PlannerState> {
   /** Returns false, and changes nothing, if `update` returns null for the waypoint limit. */
   editPlan(update: (plan: TripPlan) => TripPlan | null): boolean;
   setSpeed(speedKmh: number): void;
-  setBatteryLevel(batteryPct: number | null): void;
+  setBatteryLevel(batteryPct: number): void;
   openTrip(trip: Trip): void;
   onOpenTrip(listener: Listener<Trip>): Unsubscribe;
   /** Replaces the trip that was opened, if any. Throws as `TripStore.savePath` does. */

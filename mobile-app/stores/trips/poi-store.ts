@@ -1,5 +1,6 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import { type Poi, poiSchema } from "@leeway/contract/pois";
+import type { QueryClient } from "@tanstack/react-query";
 import * as z from "zod";
 import { getDistanceKm } from "@/domain/geo/geodesy";
 import {
@@ -14,7 +15,7 @@ import type { ReadableStore } from "@/stores/readable-store";
 const QUERY_KEY = "pois";
 const CACHE_MARGIN_KM = 5;
 /** Bounds the time that a launch spends on reading the saved areas. */
-export const MAX_SAVED_POI_COUNT = 7_500;
+const MAX_SAVED_POI_COUNT = 7_500;
 
 const savedAreaSchema = z.object({ savedAtMs: z.number(), pois: poiSchema.array() });
 
@@ -41,10 +42,14 @@ export interface PoiStore extends ReadableStore<SavedAreas> {
   findNearestRamp(coordinate: Coordinate): NearestRamp | null;
 }
 
-/** Each point once, as the latest area has it. */
-export function listSavedPois(areas: SavedAreas): Poi[] {
+/** Each point once, from the saved areas and from those that the map has loaded lately. */
+export function listCachedPois(areas: SavedAreas, queryClient: QueryClient): Poi[] {
   const oldestFirst = [...areas.values()].sort((a, b) => a.savedAtMs - b.savedAtMs);
-  return [...new Map(oldestFirst.flatMap(({ pois }) => pois).map((poi) => [poi.id, poi])).values()];
+  const pois = [
+    ...oldestFirst.flatMap((area) => area.pois),
+    ...queryClient.getQueriesData<Poi[]>({ queryKey: [QUERY_KEY] }).flatMap(([, data]) => data ?? []),
+  ];
+  return [...new Map(pois.map((poi) => [poi.id, poi])).values()];
 }
 
 function dropOldestAreas(areas: SavedAreas): SavedAreas {
@@ -95,12 +100,9 @@ export function createPoiStore({ userStorage, session, queryClient }: CoreStores
       return true;
     },
     findNearestRamp(coordinate) {
-      const savedPois = [...savedAreas.getState().values()].flatMap(({ pois }) => pois);
-      const loadedPois = queryClient
-        .getQueriesData<Poi[]>({ queryKey: [QUERY_KEY] })
-        .flatMap(([, pois]) => pois ?? []);
+      const pois = listCachedPois(savedAreas.getState(), queryClient);
       let nearest: NearestRamp | null = null;
-      for (const ramp of [...loadedPois, ...savedPois].filter(({ kind }) => kind === "ramp")) {
+      for (const ramp of pois.filter(({ kind }) => kind === "ramp")) {
         const distanceKm = getDistanceKm(coordinate, ramp);
         if (!nearest || distanceKm < nearest.distanceKm) nearest = { ramp, distanceKm };
       }
