@@ -67,13 +67,13 @@ export const account = {
   deletion: {
     title: "Delete account",
     hint: "Removes all your data for good",
-    warning: "This cannot be undone",
-    introduction: "Everything in the account {{email}} is deleted from Leeway and from this phone.",
+    warning: "This is permanent",
+    introduction: "The account {{email}} is deleted, and all your phones are signed out.",
     items: {
       products: "Products and their pairings",
       trips: "Trips and logbook",
-      checklists: "Your checklists and their runs",
-      access: "Passkeys, settings and sign-ins on every phone",
+      checklists: "Checklists and their runs",
+      access: "Passkeys and settings",
     },
     confirmationWord: "DELETE",
     confirmationLabel: "Type “DELETE” to confirm",
