@@ -13,6 +13,9 @@ import {
 } from "@/design-system";
 import { t } from "@/i18n";
 
+/** With `onPressIn`, a quick tap can start the drag after the finger has lifted, and the list never ends it. */
+const HANDLE_DRAG_DELAY_MS = 100;
+
 interface EditableItemRowProps {
   id: string;
   text: string;
@@ -57,6 +60,7 @@ export const EditableItemRow = memo(function EditableItemRow({
           accessibilityActions={moveActions}
           onAccessibilityAction={handleAction}
           onPress={() => onEdit(id)}
+          onLongPress={startDrag}
           style={styles.content}
         >
           <AppText variant="caption">{index + 1}</AppText>
@@ -67,7 +71,8 @@ export const EditableItemRow = memo(function EditableItemRow({
           accessible={false}
           focusable={false}
           testID="drag-handle"
-          onPressIn={startDrag}
+          delayLongPress={HANDLE_DRAG_DELAY_MS}
+          onLongPress={startDrag}
           style={styles.handle}
         >
           <Icon name="drag-indicator" size={24} color={colors.foregroundTertiary} />

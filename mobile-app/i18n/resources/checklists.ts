@@ -40,6 +40,8 @@ export const checklists = {
   editor: {
     title: "Edit checklist",
     rename: "Rename",
+    itemsLabel_one: "1 item",
+    itemsLabel_other: "{{count}} items · hold to move",
     emptyTitle: "What do you check?",
     emptyMessage: "Add items below, in the order you walk round the boat.",
     newItem: "New item",

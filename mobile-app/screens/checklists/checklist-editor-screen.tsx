@@ -30,7 +30,9 @@ function EditorHeader({ template: { id, title, items } }: { template: ChecklistT
           onPress={() => setIsRenaming(true)}
         />
       </ListGroup>
-      {items.length > 0 && <SectionLabel>{t("checklists.itemCount", { count: items.length })}</SectionLabel>}
+      {items.length > 0 && (
+        <SectionLabel>{t("checklists.editor.itemsLabel", { count: items.length })}</SectionLabel>
+      )}
       {isRenaming && (
         <TextPromptSheet
           title={t("checklists.editor.rename")}
