@@ -9,7 +9,7 @@ import { createPlayback } from "./playback";
 import { buildSimulatedContext } from "./record-boat";
 
 /**
- * Replaces the outing in progress with a back-dated one that is a minute from its first warning. The app
+ * Ends the outing in progress and continues a back-dated one that is a minute from its first warning. The app
  * finds it as after a restart: in its file, when the user's storage opens. Needs a paired outboard.
  */
 export async function loadDownstreamOuting(
@@ -21,6 +21,7 @@ export async function loadDownstreamOuting(
   const { namespace } = userStorage.getState();
   if (!productId || !namespace) throw new Error("loadDownstreamOuting needs an active outboard");
 
+  recording.endOuting();
   const speedPowerModel = boatCurves.getState().get(productId)?.fit?.model ?? null;
   const playback = createPlayback(buildSimulatedContext({ productId, speedPowerModel, createId }));
   for (const sample of simulateDownstreamOuting(boat, speedPowerModel, Date.now()))
@@ -28,7 +29,12 @@ export async function loadDownstreamOuting(
   const { outing } = playback.getRecorder();
   if (!outing) throw new Error("simulateDownstreamOuting started no outing");
 
+  // While the boat idles, the app starts no outing of its own that would overwrite the file.
+  const { throttlePct } = boat.getSettings();
+  boat.setThrottle(0);
+  await recording.addPositions([]);
   await files.writeText(`${namespace}/${OUTING_FILE_NAME}`, serializeValue(serializeOuting(outing)));
   await userStorage.open(namespace);
+  boat.setThrottle(throttlePct);
   await recording.addPositions([boat.getPosition()]);
 }

@@ -21,10 +21,6 @@ export function buildMonthSections(outings: readonly Outing[], year: number): Li
   }));
 }
 
-export function formatOutingDay({ startedAt }: Outing): string {
-  return format(startedAt, "EEEE d MMMM");
-}
-
 export function buildComparisonNotice(differencePct: number, formatter: Formatter): NoticeProps {
   const detail = t("logbook.entry.comparison");
   if (Math.abs(differencePct) < MIN_NOTABLE_DIFFERENCE_PCT) {

@@ -1,8 +1,8 @@
 import type { Outing } from "@leeway/contract/outings";
+import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
-import { formatOutingDay } from "@/components/logbook/logbook-view-model";
 import { RouteThumbnail } from "@/components/trips/route-thumbnail";
 import { type GlyphName, Icon, ListRow, SPACE, useColors } from "@/design-system";
 import { getOutingDurationMs } from "@/domain/outing/logbook-figures";
@@ -50,7 +50,7 @@ export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): Reac
   return (
     <ListRow
       leading={<RouteThumbnail path={decodeOutingTrack(outing)} />}
-      title={formatOutingDay(outing)}
+      title={format(outing.startedAt, "EEEE d MMMM")}
       subtitle={figures.map(({ value, unit }) => `${value}\u00a0${unit}`).join(" · ")}
       trailing={trailing}
       onPress={onPress}

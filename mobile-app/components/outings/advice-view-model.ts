@@ -25,7 +25,19 @@ function describeMissingInput(
 }
 
 /** `estimate` is null between outings. */
-export function buildAdviceViewModel(estimate: ReturnEstimate | null, formatter: Formatter): AdviceViewModel {
+export function buildAdviceViewModel(
+  estimate: ReturnEstimate | null,
+  isGpsOff: boolean,
+  formatter: Formatter,
+): AdviceViewModel {
+  if (isGpsOff && (!estimate || estimate.status === "unavailable")) {
+    return {
+      tone: "warning",
+      icon: "location-off",
+      title: t("returnAdvice.unavailable.title"),
+      detail: t("returnAdvice.unavailable.servicesOff"),
+    };
+  }
   if (!estimate)
     return { tone: "neutral", icon: "u-turn-left", ...t("returnAdvice.standby", { returnObjects: true }) };
   switch (estimate.status) {

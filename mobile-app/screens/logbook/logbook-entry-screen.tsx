@@ -1,6 +1,7 @@
 import { findOutboardModel } from "@leeway/contract/catalog";
 import type { Outing } from "@leeway/contract/outings";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { format } from "date-fns/format";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -12,7 +13,7 @@ import { StackPage } from "@/components/common/page";
 import { SyncStatusPill } from "@/components/common/sync-status-pill";
 import { TextPromptSheet } from "@/components/common/text-prompt-sheet";
 import { LogbookIllustration } from "@/components/logbook/logbook-illustration";
-import { buildComparisonNotice, formatOutingDay } from "@/components/logbook/logbook-view-model";
+import { buildComparisonNotice } from "@/components/logbook/logbook-view-model";
 import { OutingFigures } from "@/components/logbook/outing-figures";
 import { useServices, useStores } from "@/composition/app-context";
 import { useSyncStatus } from "@/composition/use-sync-status";
@@ -72,7 +73,7 @@ function LogbookEntry({ outing }: { outing: Outing }): ReactElement {
 
   return (
     <StackPage
-      title={formatOutingDay(outing)}
+      title={format(outing.startedAt, "EEE d MMM")}
       actions={
         hasTrack && <RoundButton icon="ios-share" label={t("logbook.entry.export")} onPress={exportGpx} />
       }

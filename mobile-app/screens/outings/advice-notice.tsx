@@ -14,9 +14,10 @@ export function AdviceNotice({ onPress }: { onPress?(): void }): ReactElement {
   const formatter = useFormatter();
   const estimate = useFocusedStore(recording, (state) => state.estimate);
   const permission = useStore(location, (state) => state.permission);
+  const isGpsOff = useStore(location, (state) => state.isUnavailable);
 
   if (permission === "granted" || estimate?.status === "one-way") {
-    return <Notice {...buildAdviceViewModel(estimate, formatter)} onPress={onPress} />;
+    return <Notice {...buildAdviceViewModel(estimate, isGpsOff, formatter)} onPress={onPress} />;
   }
   return (
     <Notice

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { describeError } from "@/components/common/describe-error";
 import { useFormatter } from "@/components/common/formatter-context";
 import { Sheet } from "@/components/common/sheet";
-import { formatCoordinate } from "@/components/outings/format-coordinate";
+import { formatCoordinate } from "@/components/location/format-coordinate";
 import { useServices, useStores } from "@/composition/app-context";
 import { useFocusedStore } from "@/composition/use-focused-store";
 import { useLinkOpener } from "@/composition/use-link-opener";

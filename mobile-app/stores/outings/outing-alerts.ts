@@ -5,6 +5,7 @@ import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
 import type { Formatter } from "@/domain/units/formatter";
 import { t } from "@/i18n";
 import { getAdviceWording } from "@/i18n/advice-wording";
+import type { ConnectionStore } from "@/stores/outboard/connection-store";
 import type { RecordingStore } from "@/stores/outings/recording-store";
 import type { TrackingStore } from "@/stores/outings/tracking-store";
 import type { SystemStatusStore } from "@/stores/system-status-store";
@@ -16,6 +17,7 @@ export interface OutingAlerts {
 
 interface Dependencies {
   systemStatus: SystemStatusStore;
+  connection: ConnectionStore;
   recording: RecordingStore;
   tracking: TrackingStore;
   getFormatter(): Formatter;
@@ -23,9 +25,12 @@ interface Dependencies {
 
 export function createOutingAlerts(
   notifier: Notifier,
-  { systemStatus, recording, tracking, getFormatter }: Dependencies,
+  { systemStatus, connection, recording, tracking, getFormatter }: Dependencies,
 ): OutingAlerts {
   const foregroundAlerts = createEmitter<NotificationText>();
+  const isInBackground = (): boolean => !systemStatus.getState().isForeground;
+  const lacksTracking = (): boolean => isInBackground() && tracking.getState().status !== "on";
+  let isLinkLossReported = false;
 
   function describeAdvice(): NotificationText | null {
     const { estimate } = recording.getState();
@@ -36,19 +41,17 @@ export function createOutingAlerts(
 
   function describeEvent({ kind }: RecorderEvent): NotificationText | null {
     const alerts = t("returnAdvice.alerts", { returnObjects: true });
-    const isInBackground = !systemStatus.getState().isForeground;
-    const lacksTracking = isInBackground && tracking.getState().status !== "on";
     switch (kind) {
       case "advice-escalated":
         return describeAdvice();
       case "link-lost":
-        return alerts.linkLost;
+        return isLinkLossReported ? null : alerts.linkLost;
       case "position-lost":
-        return lacksTracking ? alerts.positionPaused : alerts.positionLost;
+        return lacksTracking() ? alerts.positionPaused : alerts.positionLost;
       case "outing-started":
-        return lacksTracking ? alerts.started : null;
+        return lacksTracking() ? alerts.started : null;
       case "outing-ended":
-        return isInBackground ? alerts.ended : null;
+        return isInBackground() ? alerts.ended : null;
       case "reconnect-needed":
         return null;
     }
@@ -56,11 +59,24 @@ export function createOutingAlerts(
 
   function raiseAlert(alert: NotificationText | null): void {
     if (!alert) return;
-    if (systemStatus.getState().isForeground) foregroundAlerts.emit(alert);
-    else void notifier.notify(alert);
+    if (isInBackground()) void notifier.notify(alert);
+    else foregroundAlerts.emit(alert);
   }
 
-  recording.onEvent((event) => raiseAlert(describeEvent(event)));
+  function reportEvent(event: RecorderEvent): void {
+    raiseAlert(describeEvent(event));
+    if (event.kind === "link-lost") isLinkLossReported = true;
+  }
+
+  recording.onEvent(reportEvent);
+  // Without tracking, a disconnection is the last thing to wake the app, so the recorder's timeout never runs.
+  connection.subscribe(({ status }) => {
+    if (status === "retrying" && recording.getState().outing && lacksTracking())
+      reportEvent({ kind: "link-lost" });
+  });
+  connection.onSample(() => {
+    isLinkLossReported = false;
+  });
   recording.saveStatus.subscribe(({ hasSaveFailed }) => {
     if (hasSaveFailed) raiseAlert(t("returnAdvice.alerts.notSaved", { returnObjects: true }));
   });

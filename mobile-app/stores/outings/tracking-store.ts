@@ -77,8 +77,7 @@ export function createTrackingStore(
   }
 
   function scheduleRefresh(): void {
-    // iOS rejects the query without the location permission; tracking cannot be running then.
-    lastRefresh = refreshState().catch(() => {});
+    lastRefresh = refreshState();
   }
 
   async function recordOutsideOuting(positions: readonly Position[]): Promise<void> {

@@ -1,0 +1,77 @@
+import type { Outing } from "@leeway/contract/outings";
+import { DEMO_OUTBOARD } from "../../seed/demo-owner";
+import type { AppDriver, ScreenshotState } from "../screenshot-state";
+
+/** Opens the demo outing that has an alarm, with `changes` applied to it. */
+async function openEntry(app: AppDriver, changes: Partial<Outing> = {}): Promise<void> {
+  await app.signIn();
+  const outingId = await app.page.evaluate((fields) => {
+    const { logbook } = preview.stores;
+    const outing = [...logbook.getState().values()].find(({ alarms }) => alarms.length > 0);
+    if (outing) logbook.add({ ...outing, ...fields });
+    return outing?.id;
+  }, changes);
+  await app.navigate("LogbookEntry", { outingId });
+  await app.waitForText("Delete outing");
+}
+
+async function openCurve(app: AppDriver): Promise<void> {
+  await app.signIn();
+  await app.navigate("ProductDetail", { productId: DEMO_OUTBOARD.id });
+  await app.page
+    .getByText("Model table (dotted)")
+    .evaluate((legend) => legend.scrollIntoView({ block: "center" }));
+}
+
+const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
+  async empty(app) {
+    await app.continueAsGuest();
+    await app.navigate("Logbook");
+  },
+  async list(app) {
+    await app.signIn();
+    await app.navigate("Logbook");
+  },
+  async "list-recording-offline"(app) {
+    await app.connect();
+    await app.setOnline(false);
+    await app.page.evaluate(() => {
+      const { logbook } = preview.stores;
+      for (const outing of logbook.getState().values()) logbook.add(outing);
+    });
+    await app.navigate("Logbook");
+  },
+  entry: (app) => openEntry(app),
+  async "entry-end"(app) {
+    await openEntry(app);
+    await app.scrollToEnd();
+  },
+  "entry-gaps": (app) => openEntry(app, { gapIndexes: [40, 41, 42, 43, 44, 45, 46, 47, 48, 49, 50] }),
+  "entry-no-track": (app) => openEntry(app, { track: "" }),
+  async "entry-save-trip"(app) {
+    await openEntry(app);
+    await app.press("Save as a trip");
+  },
+  async "entry-delete"(app) {
+    await openEntry(app);
+    await app.press("Delete outing");
+  },
+  async "entry-missing"(app) {
+    await app.signIn();
+    await app.navigate("LogbookEntry", { outingId: "deleted" });
+  },
+  curve: openCurve,
+  async "curve-reset"(app) {
+    await openCurve(app);
+    await app.press("Reset the curve");
+  },
+  async "curve-learning"(app) {
+    await openCurve(app);
+    await app.page.evaluate((id) => preview.stores.boatCurves.reset(id), DEMO_OUTBOARD.id);
+  },
+};
+
+export const STATES: ScreenshotState[] = Object.entries(PREPARATIONS).map(([name, prepare]) => ({
+  name: `logbook-${name}`,
+  prepare,
+}));

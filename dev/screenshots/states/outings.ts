@@ -1,0 +1,151 @@
+import type { AppDriver, ScreenshotState } from "../screenshot-state";
+
+async function startDownstreamOuting(app: AppDriver): Promise<void> {
+  await app.connect({ throttlePct: 0 });
+  const panelHandle = app.page.getByTestId("control-panel-handle");
+  await panelHandle.dispatchEvent("click");
+  await app.press("Downstream");
+  await app.page.waitForFunction(() => preview.stores.recording.getState().estimate?.status === "ready");
+  await panelHandle.dispatchEvent("click");
+}
+
+/** Leaves `spareKWh` beyond what the way back at the present power and the reserve take. */
+async function setSpareEnergy(app: AppDriver, spareKWh: number): Promise<void> {
+  await app.page.evaluate((spare) => {
+    const { estimate } = preview.stores.recording.getState();
+    if (estimate?.status !== "ready") return;
+    const { requiredKWh, reserveKWh } = estimate.figures;
+    const capacityKWh = preview.stores.pairings.getState().activeOutboard?.batteryCapacityKWh ?? 0;
+    preview.boat.setBatteryPct((100 * (requiredKWh + reserveKWh + spare)) / capacityKWh);
+  }, spareKWh);
+}
+
+async function showAdvice(app: AppDriver, spareKWh: number, title: RegExp): Promise<void> {
+  await startDownstreamOuting(app);
+  await app.page.evaluate(() => preview.stores.tracking.start());
+  await setSpareEnergy(app, spareKWh);
+  await app.waitForText(title);
+}
+
+async function openReasoning(app: AppDriver): Promise<void> {
+  await startDownstreamOuting(app);
+  await app.navigate("ReturnAdvice");
+}
+
+function setLocationPermission(app: AppDriver, status: "undetermined" | "denied"): Promise<void> {
+  return app.page.evaluate((value) => {
+    preview.phone?.device.permissions.location.setStatus(value);
+    return preview.stores.location.refreshPermission();
+  }, status);
+}
+
+async function startTracking(app: AppDriver, prepareDevice: () => void): Promise<void> {
+  await app.connect({ throttlePct: 0 });
+  await app.page.evaluate(prepareDevice);
+  await app.navigate("ReturnAdvice");
+  await app.press("Track in background");
+  await app.press("Turn on");
+  await app.scrollToEnd();
+}
+
+const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
+  "card-standby": (app) => app.connect({ throttlePct: 0 }),
+  "card-enough": (app) => showAdvice(app, 1.8, /Enough to get back/),
+  "card-turn-soon": (app) => showAdvice(app, 0.6, /Turn back soon/),
+  "card-turn-now": (app) => showAdvice(app, 0.17, /Turn back now/),
+  "card-slow-down": (app) => showAdvice(app, -0.2, /Slow to/),
+  "card-not-enough": (app) => showAdvice(app, -1.2, /Nearest ramp/),
+  async "card-low-at-return-point"(app) {
+    await app.connect({ batteryPct: 8, throttlePct: 10 });
+    await app.waitForText("Too little battery to go out");
+  },
+  async "card-learning-unconfirmed"(app) {
+    await app.connect();
+    await app.page.evaluate(() =>
+      preview.stores.boatCurves.reset(preview.stores.pairings.getState().activeOutboard?.id ?? ""),
+    );
+    await app.waitForText("Still learning");
+  },
+  async "card-no-live-data"(app) {
+    await startDownstreamOuting(app);
+    await app.page.evaluate(() => preview.simulator.stopFrames());
+    await app.waitForText("No estimate for the way back");
+  },
+  async "card-location-needed"(app) {
+    await app.connect({ throttlePct: 0 });
+    await setLocationPermission(app, "undetermined");
+  },
+  async "card-location-denied"(app) {
+    await app.connect();
+    await setLocationPermission(app, "denied");
+  },
+  async "card-one-way"(app) {
+    await startDownstreamOuting(app);
+    await app.page.evaluate(() => preview.stores.recording.setOneWay());
+  },
+  async "card-not-saved"(app) {
+    await app.connect({ throttlePct: 0 });
+    await app.page.evaluate(() => {
+      preview.phone?.device.setDiskFull(true);
+      preview.boat.setThrottle(42);
+    });
+    await app.waitForText("This outing cannot be saved");
+  },
+  async help(app) {
+    await showAdvice(app, -1.2, /Nearest ramp/);
+    await app.press("Get help");
+  },
+  async introduction(app) {
+    await app.connect({ throttlePct: 0 });
+    await app.navigate("ReturnAdvice");
+  },
+  reasoning: openReasoning,
+  async "reasoning-end"(app) {
+    await openReasoning(app);
+    await app.waitForText("End outing");
+    await app.scrollToEnd();
+  },
+  async "reasoning-short"(app) {
+    await showAdvice(app, -1.2, /Nearest ramp/);
+    await app.navigate("ReturnAdvice");
+  },
+  async "end-confirmation"(app) {
+    await openReasoning(app);
+    await app.press("End outing");
+  },
+  async "return-point"(app) {
+    await startDownstreamOuting(app);
+    await app.navigate("ReturnPoint");
+  },
+  async map(app) {
+    await startDownstreamOuting(app);
+    await app.openTab("Map");
+  },
+  async "tracking-offer"(app) {
+    await app.connect();
+    await app.press("Turn on");
+  },
+  "tracking-low-battery": (app) =>
+    startTracking(app, () => {
+      if (preview.phone) preview.phone.device.state.phoneBatteryPct = 15;
+    }),
+  "tracking-denied": (app) =>
+    startTracking(app, () => preview.phone?.device.permissions.backgroundLocation.setStatus("denied")),
+  "tracking-no-notifications": (app) =>
+    startTracking(app, () => preview.phone?.device.permissions.notifications.setStatus("denied")),
+};
+
+export const STATES: ScreenshotState[] = [
+  ...Object.entries(PREPARATIONS).map(([name, prepare]) => ({ name: `outing-${name}`, prepare })),
+  {
+    name: "outing-card-no-position",
+    usesClock: true,
+    async prepare(app) {
+      await app.connect();
+      // The permission is withdrawn without the app's knowledge, which silences the GPS.
+      await app.page.evaluate(() => preview.phone?.device.permissions.location.setStatus("denied"));
+      await app.page.clock.runFor(32_000);
+      await app.waitForText("Waiting for your phone's position");
+    },
+  },
+];

@@ -1,0 +1,48 @@
+import { MS_PER_HOUR } from "@/domain/units/conversions";
+import { buildDemoOutings } from "../simulation/demo-outings";
+import { launchPhone, type TestPhone } from "./test-phone";
+
+export const ALL_PERMISSIONS = {
+  location: "granted",
+  backgroundLocation: "granted",
+  notifications: "granted",
+} as const;
+
+export function launchPermittedPhone(options: Parameters<typeof launchPhone>[0] = {}) {
+  return launchPhone({ permissions: ALL_PERMISSIONS, ...options });
+}
+
+/** Moves the boat with the phone aboard. `advanceTimers` is the test runner's. */
+export function createBoatDriver(advanceTimers: (durationMs: number) => Promise<unknown>) {
+  return async function driveBoat({ boat, device }: TestPhone, durationS: number, throttlePct = 42) {
+    boat.setThrottle(throttlePct);
+    for (let elapsedS = 0; elapsedS < durationS; elapsedS++) {
+      boat.step(1);
+      setTimeout(() => device.emitPosition(boat.getPosition()));
+      await advanceTimers(1_000);
+    }
+  };
+}
+
+/** Adds the demo round trips, which are enough for a fit, and returns them oldest first. */
+export function addPastOutings({ stores, ports }: TestPhone, productId: string, nowMs = Date.now()) {
+  const outings = buildDemoOutings(productId, ports.createId, nowMs);
+  for (const outing of outings) stores.logbook.add(outing);
+  return outings;
+}
+
+/** Copies of the demo round trips, 12 hours apart and going back from `nowMs`. */
+export function buildManyOutings(productId: string, outingCount: number, nowMs: number) {
+  const templates = buildDemoOutings(productId, () => crypto.randomUUID(), nowMs);
+  return Array.from({ length: outingCount }, (_, index) => {
+    const template = templates[index % templates.length];
+    const startMs = nowMs - (index + 1) * 12 * MS_PER_HOUR;
+    const endMs = startMs + Date.parse(template.endedAt) - Date.parse(template.startedAt);
+    return {
+      ...template,
+      id: crypto.randomUUID(),
+      startedAt: new Date(startMs).toISOString(),
+      endedAt: new Date(endMs).toISOString(),
+    };
+  });
+}
