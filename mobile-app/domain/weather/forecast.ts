@@ -19,7 +19,7 @@ export type Forecast = z.infer<typeof forecastSchema>;
 
 export type ForecastLocation = Pick<Forecast, "lat" | "lon" | "name">;
 
-export function isForecastNear(forecast: Forecast, coordinate: Coordinate): boolean {
+function isForecastNear(forecast: Forecast, coordinate: Coordinate): boolean {
   return getDistanceKm(forecast, coordinate) <= NEARBY_RADIUS_KM;
 }
 

@@ -16,7 +16,7 @@ export interface StrongWind {
 }
 
 /** The higher of the wind and the gust. */
-export function getPeakWindKmh({ windMs, gustMs }: ForecastStep): number {
+function getPeakWindKmh({ windMs, gustMs }: ForecastStep): number {
   return Math.max(windMs, gustMs ?? 0) * KMH_PER_METER_PER_SECOND;
 }
 
