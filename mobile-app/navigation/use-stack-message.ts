@@ -6,6 +6,6 @@ import { navigationRef } from "@/navigation/navigation-ref";
 export function useStackMessage(message: string | undefined): void {
   const showMessage = useSnackbar();
   useEffect(() => {
-    if (message && navigationRef.isReady() && navigationRef.getRootState().index > 0) showMessage(message);
+    if (message && navigationRef.isReady() && navigationRef.getRootState()?.index !== 0) showMessage(message);
   }, [message, showMessage]);
 }

@@ -1,3 +1,4 @@
+import { versionSchema } from "@leeway/contract/fields";
 import * as z from "zod";
 import type { FirmwareTarget } from "@/domain/ports/module-link";
 
@@ -43,10 +44,13 @@ export const emptyResponseSchema = z.object({});
 
 export const pairResponseSchema = z.object({ secret: z.string().min(1) });
 
+/** A version in another form must not keep the owner from live data. */
+const reportedVersionSchema = versionSchema.nullable().catch(null);
+
 export const infoResponseSchema = z.object({
-  moduleId: z.string().min(1),
-  controlFw: z.string().min(1),
-  moduleFw: z.string().min(1),
+  moduleId: z.string().regex(/^[\w-]{1,64}$/),
+  controlFw: reportedVersionSchema,
+  moduleFw: reportedVersionSchema,
 });
 
 export function getMaxPacketBytes(mtu: number): number {

@@ -17,8 +17,9 @@ export interface ModuleCredentials {
 
 export interface ModuleInfo {
   moduleId: string;
-  controlFw: string;
-  moduleFw: string;
+  /** Null unless it has three numeric parts. */
+  controlFw: string | null;
+  moduleFw: string | null;
 }
 
 export type FirmwareTarget = "control" | "module";

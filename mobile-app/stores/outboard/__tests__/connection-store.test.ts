@@ -126,6 +126,17 @@ it("returns to the first outboard after a failed pairing", async () => {
   expect(getStatus(phone)).toBe("connected");
 });
 
+it("connects to a module whose version has another form, and stores no version", async () => {
+  const phone = await launchConnectedPhone();
+  phone.simulator.setVersions({ controlFw: "2.4-beta" });
+
+  phone.simulator.dropConnection();
+  await vi.advanceTimersByTimeAsync(FIRST_FRAME_DELAY_MS);
+
+  expect(getStatus(phone)).toBe("connected");
+  expect(phone.stores.products.getState().get(phone.outboard.id).controlFw).toBeNull();
+});
+
 it("unpairs out of Bluetooth range", async () => {
   const { simulator, stores, outboard } = await launchConnectedPhone();
   simulator.setInRange(false);
