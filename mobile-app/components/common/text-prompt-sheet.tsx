@@ -27,6 +27,8 @@ export function TextPromptSheet({
 }: TextPromptSheetProps): ReactElement {
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const hasTypedText = text.trim() !== "" && text !== initialValue;
 
   function submitText(): void {
     try {
@@ -43,8 +45,18 @@ export function TextPromptSheet({
     setError(null);
   }
 
+  if (isConfirmingDiscard) {
+    const keepEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Sheet title={t("common.discardText.title")} onClose={keepEditing}>
+        <ActionButton label={t("common.discardText.keep")} onPress={keepEditing} />
+        <ActionButton label={t("common.discardText.discard")} variant="secondary" onPress={onClose} />
+      </Sheet>
+    );
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}>
       <TextField
         label={label}
         value={text}

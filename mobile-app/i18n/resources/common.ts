@@ -16,6 +16,7 @@ export const common = {
   offlineHint: "This will load when your phone is back online.",
   loadFailed: "This did not load",
   noAppForLink: "No app on this phone can open that.",
+  discardText: { title: "Discard what you typed?", keep: "Keep editing", discard: "Discard" },
   errors: {
     offline: "Needs connection. Try again when your phone is online.",
     timeout: "Leeway took too long to answer. Try again.",

@@ -2,7 +2,7 @@ export const products = {
   addTitle: "Add product",
   model: "Model",
   serialLabel: "Serial number",
-  serialPlaceholder: "AB12CD34",
+  serialPlaceholder: "For example AB12CD34",
   serialHint: "8 to 12 letters and digits, on the type plate.",
   add: "Add product",
   added: "{{model}} added",
