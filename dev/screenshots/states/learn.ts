@@ -83,7 +83,7 @@ export const STATES: ScreenshotState[] = [
   createState("learn-reader-missing", continueAsGuest, (app) =>
     app.navigate("Article", { articleId: "rowing" }),
   ),
-  // To see an article over its whole length, pass a tall size such as `--sizes 390x9000`.
+  // To see an article over its whole length, pass a tall size such as `--sizes 390x11000`.
   ...loadContentLibrary().items.map(({ id }) =>
     createState(`learn-article-${id}`, (app) => openArticle(app, id)),
   ),

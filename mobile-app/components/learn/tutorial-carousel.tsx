@@ -1,7 +1,8 @@
+import { CONTENT_IMAGE_SIZE } from "@leeway/contract/content";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { DownloadButton } from "@/components/learn/download-button";
-import { AppText, RADIUS, SPACE, Touchable, TYPOGRAPHY, useColors } from "@/design-system";
+import { AppText, MIN_TOUCH_SIZE, RADIUS, SPACE, Touchable, TYPOGRAPHY, useColors } from "@/design-system";
 import type { ArticleSummary, LibraryEntry } from "@/domain/learn/library";
 import { t } from "@/i18n";
 
@@ -25,6 +26,7 @@ export function TutorialCarousel({
 }: TutorialCarouselProps): ReactElement {
   const colors = useColors();
   const width = Math.min(useWindowDimensions().width - WIDTH_BESIDE_CARD, MAX_CARD_WIDTH);
+  const coverHeight = (width * CONTENT_IMAGE_SIZE.height) / CONTENT_IMAGE_SIZE.width;
   return (
     <ScrollView
       horizontal
@@ -47,8 +49,8 @@ export function TutorialCarousel({
                 </AppText>
               </View>
             </Touchable>
-            <View style={styles.control}>
-              <DownloadButton entry={entry} isRaised onPress={onPressDownload} />
+            <View style={[styles.control, { top: coverHeight }]}>
+              <DownloadButton entry={entry} onPress={onPressDownload} />
             </View>
           </View>
         );
@@ -65,9 +67,15 @@ const styles = StyleSheet.create({
   texts: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: SPACE.margin,
-    paddingVertical: SPACE.card,
+    padding: SPACE.card,
+    paddingRight: MIN_TOUCH_SIZE + SPACE.s,
   },
   title: TYPOGRAPHY.button,
-  control: { position: "absolute", top: SPACE.gap, right: SPACE.gap },
+  control: {
+    position: "absolute",
+    right: SPACE.s,
+    bottom: 0,
+    justifyContent: "center",
+    pointerEvents: "box-none",
+  },
 });

@@ -7,6 +7,8 @@ import { type ArticleVersion, createContentFiles } from "@/stores/learn/content-
 import { createSavedArticleStore, type SavedArticleState } from "@/stores/learn/saved-article-store";
 import type { ReadableStore } from "@/stores/readable-store";
 
+const IMAGE_QUERY_NAME = "contentImage";
+
 interface Query<T> {
   queryKey: readonly unknown[];
   queryFn(): Promise<T>;
@@ -46,9 +48,10 @@ export function createContentStore(
 
   const listQuery = { queryKey: ["content"], queryFn: fetchArticles };
 
-  async function downloadMatching(isIncluded: (article: ContentItem) => boolean): Promise<void> {
-    const articles = await queryClient.fetchQuery(listQuery);
-    await saved.save(articles.filter(isIncluded));
+  async function download(ids: readonly string[]): Promise<void> {
+    await saved.save(ids, () => queryClient.fetchQuery(listQuery));
+    // Images on screen that had failed to load are now on the phone.
+    await queryClient.refetchQueries({ queryKey: [IMAGE_QUERY_NAME], type: "active", stale: true });
   }
 
   function isMissingManualSection({ id, type }: ArticleSummary): boolean {
@@ -61,15 +64,15 @@ export function createContentStore(
     saved,
     listQuery,
     getImageQuery: (article, imageName) => ({
-      queryKey: ["contentImage", article.id, article.version, imageName],
+      queryKey: [IMAGE_QUERY_NAME, article.id, article.version, imageName],
       queryFn: () => contentFiles.loadImage(article, imageName),
     }),
-    download: (ids) => downloadMatching(({ id }) => ids.includes(id)),
+    download,
     async downloadMissingManual() {
       await saved.loading;
-      const knownSummaries = summaries.getState();
-      if (knownSummaries.length === 0 || knownSummaries.some(isMissingManualSection))
-        await downloadMatching(isMissingManualSection);
+      if (summaries.getState().length === 0) await queryClient.fetchQuery(listQuery);
+      const missingSections = summaries.getState().filter(isMissingManualSection);
+      if (missingSections.length > 0) await download(missingSections.map(({ id }) => id));
     },
     remove(ids) {
       removedIds.set([...new Set([...removedIds.getState(), ...ids])]);

@@ -13,8 +13,8 @@ export interface SavedArticleState {
 export interface SavedArticleStore extends ReadableStore<SavedArticleState> {
   /** Settles once `isLoaded` is true. */
   loading: Promise<void>;
-  /** Saves the articles in order, and stops at the first failure. */
-  save(articles: readonly ContentItem[]): Promise<void>;
+  /** Saves the fetched articles that `ids` names, in order, and stops at the first failure. */
+  save(ids: readonly string[], fetchArticles: () => Promise<readonly ContentItem[]>): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
   /** Deletes the images of a version unless that version is the saved one. */
   discardImages(article: ArticleVersion): Promise<void>;
@@ -39,9 +39,9 @@ export function createSavedArticleStore(contentFiles: ContentFiles): SavedArticl
     store.setState({ articles });
   }
 
-  function endDownloads(articles: readonly ContentItem[]): void {
+  function endDownloads(ids: readonly string[]): void {
     store.setState(({ downloadingIds }) => ({
-      downloadingIds: downloadingIds.filter((id) => !findById(articles, id)),
+      downloadingIds: downloadingIds.filter((id) => !ids.includes(id)),
     }));
   }
 
@@ -58,16 +58,14 @@ export function createSavedArticleStore(contentFiles: ContentFiles): SavedArticl
   return {
     ...store,
     loading,
-    save(articles) {
-      store.setState(({ downloadingIds }) => ({
-        downloadingIds: [...downloadingIds, ...articles.map(({ id }) => id)],
-      }));
+    save(ids, fetchArticles) {
+      store.setState(({ downloadingIds }) => ({ downloadingIds: [...downloadingIds, ...ids] }));
       return enqueueTask(async () => {
-        for (const article of articles) {
+        for (const article of (await fetchArticles()).filter(({ id }) => ids.includes(id))) {
           await saveArticle(article);
-          endDownloads([article]);
+          endDownloads([article.id]);
         }
-      }).finally(() => endDownloads(articles));
+      }).finally(() => endDownloads(ids));
     },
     remove: (ids) =>
       enqueueTask(async () => {

@@ -7,8 +7,11 @@ import { resolveLinkTarget } from "@/domain/learn/link-target";
 export type TextRole = "paragraph" | "notice" | "cell" | "columnHeader";
 
 export function TextRun({ textRole, children }: { textRole: TextRole; children: ReactNode }): ReactElement {
-  if (textRole === "columnHeader") return <AppText variant="label">{children}</AppText>;
-  return <AppText style={styles[textRole]}>{children}</AppText>;
+  return (
+    <AppText variant={textRole === "columnHeader" ? "label" : "body"} style={styles[textRole]}>
+      {children}
+    </AppText>
+  );
 }
 
 export function StrongText({ children }: { children: ReactNode }): ReactElement {
@@ -31,7 +34,8 @@ export function TextLink({ url, children }: { url: string; children: ReactNode }
 const styles = StyleSheet.create({
   paragraph: { fontFamily: FONTS.regular, lineHeight: 26 },
   notice: { fontSize: 16, lineHeight: 23 },
-  cell: { fontSize: 15, lineHeight: 20, fontVariant: ["tabular-nums"] },
+  columnHeader: { letterSpacing: 0.6 },
+  cell: { fontSize: 14, lineHeight: 20, fontVariant: ["tabular-nums"] },
   strong: { fontFamily: FONTS.bold },
   link: { fontFamily: FONTS.bold, textDecorationLine: "underline" },
 });

@@ -8,12 +8,17 @@ import Markdown, {
 import { BlockStack, Divider, Figure, ListItem } from "@/components/learn/markdown/block-elements";
 import { StrongText, TextLink, type TextRole, TextRun } from "@/components/learn/markdown/inline-elements";
 import { SafetyNotice, separateSignalWords } from "@/components/learn/markdown/safety-notice";
-import { getColumnWeight, Table, TableCell, TableRow } from "@/components/learn/markdown/table-elements";
+import { measureColumn, type TableColumn } from "@/components/learn/markdown/table-columns";
+import { Table, TableCell, TableRow } from "@/components/learn/markdown/table-elements";
 
 const PARSER = MarkdownIt({ typographer: true });
 
+/** Becomes a no-break space, so that a figure and its unit stay on one line. */
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:[cmk]m|kg|kWh?|Nm|mph)\b)/g;
+
 function getNodeText(node: ASTNode | undefined): string {
-  return node ? node.content + node.children.map(getNodeText).join("") : "";
+  if (!node) return "";
+  return node.type === "text" ? node.content : node.children.map(getNodeText).join("");
 }
 
 function getTextRole(parents: ASTNode[]): TextRole {
@@ -42,13 +47,28 @@ function renderCode(node: ASTNode): ReactElement {
   );
 }
 
-function renderCell(node: ASTNode, children: ReactNode[], parents: ASTNode[]): ReactElement {
-  const rowGroups = parents.find(({ type }) => type === "table")?.children ?? [];
-  const columnTexts = rowGroups
-    .flatMap((group) => group.children)
-    .map((row) => getNodeText(row.children[node.index]));
+function listRows(table: ASTNode | undefined): ASTNode[] {
+  return table?.children.flatMap((rowGroup) => rowGroup.children) ?? [];
+}
+
+function measureColumnAt(rows: readonly ASTNode[], columnIndex: number): TableColumn {
+  return measureColumn(rows.map((row) => getNodeText(row.children[columnIndex])));
+}
+
+function renderTable(node: ASTNode, children: ReactNode[]): ReactElement {
+  const rows = listRows(node);
+  const columns = rows[0]?.children.map(({ index }) => measureColumnAt(rows, index)) ?? [];
   return (
-    <TableCell key={node.key} weight={getColumnWeight(columnTexts)}>
+    <Table key={node.key} columns={columns}>
+      {children}
+    </Table>
+  );
+}
+
+function renderCell(node: ASTNode, children: ReactNode[], parents: ASTNode[]): ReactElement {
+  const rows = listRows(parents.find(({ type }) => type === "table"));
+  return (
+    <TableCell key={node.key} column={measureColumnAt(rows, node.index)}>
       {children}
     </TableCell>
   );
@@ -63,7 +83,7 @@ const RULES: RenderRules = {
       {children}
     </TextRun>
   ),
-  text: (node) => node.content,
+  text: (node) => node.content.replace(SPACE_BEFORE_UNIT, "$1\u00A0"),
   softbreak: () => " ",
   hardbreak: () => null,
   strong: (node, children) => <StrongText key={node.key}>{children}</StrongText>,
@@ -93,7 +113,7 @@ const RULES: RenderRules = {
       </ListItem>
     );
   },
-  table: (node, children) => <Table key={node.key}>{children}</Table>,
+  table: renderTable,
   thead: renderChildren,
   tbody: renderChildren,
   tr: (node, children, parents) => (

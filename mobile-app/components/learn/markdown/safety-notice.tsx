@@ -35,7 +35,7 @@ export function SafetyNotice({ firstParagraphText, blocks }: SafetyNoticeProps):
     <Surface tone={appearance.tone} style={styles.notice}>
       <View style={styles.title}>
         <Icon name={appearance.icon} color={accent} />
-        <AppText variant="button" color={accent}>
+        <AppText variant="button" role="heading" color={accent}>
           {firstParagraphText}
         </AppText>
       </View>
