@@ -104,6 +104,17 @@ describe("points of interest", () => {
     expect(screen.getByLabelText(/^Waypoint 2, 0.2 km/)).toBeOnTheScreen();
   });
 
+  it("opens a dealer's details", async () => {
+    const { stores } = await openLiveMap();
+    act(() => stores.mapSettings.update({ layers: { restaurant: false, ramp: false, dealer: true } }));
+    await press(/, Authorised dealer$/);
+    await advanceTimers(10);
+
+    await press("Dealer details");
+
+    expect(screen.getByText("Set as preferred")).toBeOnTheScreen();
+  });
+
   it("hides a layer that is switched off", async () => {
     await openGuestMapInHagnau();
 

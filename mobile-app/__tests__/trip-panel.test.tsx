@@ -75,10 +75,10 @@ it("lets a guest plan with a chosen model and battery level", async () => {
   await renderGuestApp();
   await planTrip(10);
 
-  await press("Leeway 11");
+  await press("Larger outboard");
   await press("Less battery");
 
-  expect(screen.getByText("2.0 of 5.1 kWh, planned")).toBeOnTheScreen();
+  expect(screen.getByText("0.7 of 2.6 kWh, planned")).toBeOnTheScreen();
 });
 
 it("plans with the last known level and its age after the connection is lost", async () => {

@@ -21,7 +21,9 @@ interface MapBannerProps {
 export function MapBanner({ icon, label, tone = "neutral" }: MapBannerProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={[styles.banner, { backgroundColor: getSurfaceColor(colors, tone) }]}>
+    <View
+      style={[styles.banner, { backgroundColor: getSurfaceColor(colors, tone), borderColor: colors.divider }]}
+    >
       <Icon name={icon} size={16} color={colors[tone].accent} />
       <AppText variant="tag" maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
@@ -38,6 +40,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACE.gap,
     paddingVertical: 6,
+    borderWidth: 1,
     borderRadius: RADIUS.tile,
     pointerEvents: "none",
   },

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ControlOutline } from "@/components/map/control-outline";
 import { AppText, Icon, RADIUS, RoundButton, SPACE, Touchable, useColors } from "@/design-system";
 import { t } from "@/i18n";
 
@@ -13,27 +14,33 @@ export function MapToolbar({ onSearch, onOpenTrips, onOpenOptions }: MapToolbarP
   const colors = useColors();
   return (
     <View style={styles.toolbar}>
-      <Touchable onPress={onSearch} style={[styles.search, { backgroundColor: colors.card }]}>
-        <Icon name="search" color={colors.foregroundTertiary} />
-        <AppText
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          color={colors.foregroundTertiary}
-          style={styles.label}
-        >
-          {t("map.findPlace")}
-        </AppText>
-      </Touchable>
-      <RoundButton icon="route" label={t("trips.title")} onPress={onOpenTrips} />
-      <RoundButton icon="layers" label={t("map.layers.title")} onPress={onOpenOptions} />
+      <ControlOutline style={styles.searchOutline}>
+        <Touchable onPress={onSearch} style={[styles.search, { backgroundColor: colors.card }]}>
+          <Icon name="search" color={colors.foregroundTertiary} />
+          <AppText
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            color={colors.foregroundTertiary}
+            style={styles.label}
+          >
+            {t("map.findPlace")}
+          </AppText>
+        </Touchable>
+      </ControlOutline>
+      <ControlOutline>
+        <RoundButton icon="route" label={t("trips.title")} onPress={onOpenTrips} />
+      </ControlOutline>
+      <ControlOutline>
+        <RoundButton icon="layers" label={t("map.layers.title")} onPress={onOpenOptions} />
+      </ControlOutline>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: "row", gap: SPACE.s },
+  searchOutline: { flex: 1 },
   search: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.gap,

@@ -27,8 +27,10 @@ export function PanelTitle({ title, isWithinRange, isExpanded, onToggle }: Panel
       <AppText variant="subheading" numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.chevron}>
-        <Icon name={isExpanded ? "expand-more" : "expand-less"} color={colors.foregroundTertiary} />
+      <View style={styles.spacer}>
+        {isWithinRange === undefined && (
+          <Icon name={isExpanded ? "expand-more" : "expand-less"} color={colors.foregroundTertiary} />
+        )}
       </View>
       {isWithinRange === true && (
         <Pill tone="energy" icon="check-circle" label={t("trips.panel.withinRange")} />
@@ -41,5 +43,5 @@ export function PanelTitle({ title, isWithinRange, isExpanded, onToggle }: Panel
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   title: { flexShrink: 1 },
-  chevron: { flexGrow: 1 },
+  spacer: { flexGrow: 1 },
 });

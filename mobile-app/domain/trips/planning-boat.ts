@@ -5,7 +5,7 @@ export interface PlanningBoat {
   model: OutboardModel;
   /** Null for a user who owns no outboard. */
   outboard: Product | null;
-  /** The models that the user can plan with. */
+  /** The models that the user can plan with, smallest first. */
   modelNames: string[];
 }
 
@@ -20,6 +20,8 @@ export function getPlanningBoat(
   return {
     outboard,
     model: findOutboardModel(outboard?.model ?? chosenModelName ?? "") ?? OUTBOARD_MODELS[0],
-    modelNames: [...new Set((outboard ? candidates : OUTBOARD_MODELS).map(({ model }) => model))],
+    modelNames: OUTBOARD_MODELS.map(({ model }) => model).filter(
+      (name) => !outboard || candidates.some(({ model }) => model === name),
+    ),
   };
 }

@@ -69,10 +69,6 @@ export function reorderWaypoint(plan: TripPlan, fromIndex: number, toIndex: numb
   return recordEdit(plan, waypoints);
 }
 
-export function clearWaypoints(plan: TripPlan): TripPlan {
-  return plan.waypoints.length === 0 ? plan : recordEdit(plan, []);
-}
-
 export function isOneWayPlan({ waypoints }: TripPlan): boolean {
   const start = waypoints[0];
   const end = waypoints.at(-1);

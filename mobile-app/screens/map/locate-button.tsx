@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
+import { ControlOutline } from "@/components/map/control-outline";
 import { useStores } from "@/composition/app-context";
 import { useLinkOpener } from "@/composition/use-link-opener";
-import { ActionButton, RoundButton, useSnackbar } from "@/design-system";
+import { ActionButton, RADIUS, RoundButton, useSnackbar } from "@/design-system";
 import { t } from "@/i18n";
 
 export function LocateButton({ onLocate }: { onLocate(): void }): ReactElement {
@@ -27,13 +28,23 @@ export function LocateButton({ onLocate }: { onLocate(): void }): ReactElement {
   return (
     <>
       {permission === "undetermined" ? (
-        <ActionButton label={label} icon="my-location" variant="secondary" isCompact onPress={locatePhone} />
+        <ControlOutline style={{ borderRadius: RADIUS.tile }}>
+          <ActionButton
+            label={label}
+            icon="my-location"
+            variant="secondary"
+            isCompact
+            onPress={locatePhone}
+          />
+        </ControlOutline>
       ) : (
-        <RoundButton
-          label={label}
-          icon={permission === "granted" ? "my-location" : "location-disabled"}
-          onPress={locatePhone}
-        />
+        <ControlOutline>
+          <RoundButton
+            label={label}
+            icon={permission === "granted" ? "my-location" : "location-disabled"}
+            onPress={locatePhone}
+          />
+        </ControlOutline>
       )}
       {isExplaining && (
         <ConfirmationSheet

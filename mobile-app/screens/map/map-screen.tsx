@@ -25,7 +25,7 @@ const TOP_CONTROLS_HEIGHT = 90;
 /** Of a trip without notices. The map keeps this much free, so that it stays still as a plan begins. */
 const SUMMARY_HEIGHT = 242;
 /** Of the window's height. A taller summary shows in full once the panel is expanded. */
-const MAX_COLLAPSED_RATIO = 0.45;
+const MAX_COLLAPSED_RATIO = 0.5;
 
 type OpenSheet =
   { kind: "search" | "options" } | { kind: "poi"; poi: Poi } | { kind: "waypoint"; key: string };
@@ -42,8 +42,8 @@ export function MapScreen(): ReactElement {
   const pois = usePoiEntries(region);
   const closeSheet = (): void => setSheet(null);
 
-  const collapsedHeight = Math.min(summaryHeight, maxCollapsedHeight);
-  const bottomPadding = Math.min(Math.max(summaryHeight, SUMMARY_HEIGHT), maxCollapsedHeight);
+  const collapsedHeight = summaryHeight <= maxCollapsedHeight ? summaryHeight : SUMMARY_HEIGHT;
+  const bottomPadding = Math.max(collapsedHeight, SUMMARY_HEIGHT);
 
   return (
     <View style={styles.screen}>

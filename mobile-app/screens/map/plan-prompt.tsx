@@ -38,18 +38,12 @@ export function PlanPrompt({
         <UndoButton />
         {hasPosition && !hasStart && (
           <View style={styles.button}>
-            <ActionButton
-              label={t("trips.panel.startHere")}
-              icon="near-me"
-              isCompact
-              onPress={startAtPosition}
-            />
+            <ActionButton label={t("trips.panel.startHere")} isCompact onPress={startAtPosition} />
           </View>
         )}
         <View style={styles.button}>
           <ActionButton
             label={t("trips.panel.addAtCenter")}
-            icon="add-location-alt"
             variant="tonal"
             isCompact
             onPress={onAddAtCenter}

@@ -5,7 +5,7 @@ import { useFormatter } from "@/components/common/formatter-context";
 import { useNow } from "@/components/common/use-now";
 import { StepperRow } from "@/components/trips/stepper-row";
 import { useStores } from "@/composition/app-context";
-import { ChoiceTabs, SPACE, SwitchRow } from "@/design-system";
+import { SPACE, SwitchRow } from "@/design-system";
 import type { PlanningBattery } from "@/domain/trips/planning-battery";
 import { getNextStep } from "@/domain/trips/step-value";
 import { estimateTrip, getPlanningSpeedRange } from "@/domain/trips/trip-energy";
@@ -15,6 +15,21 @@ import { type PlanningInputs, usePlanningInputs } from "@/screens/map/use-planni
 /** In the user's speed unit. */
 const SPEED_STEP = 0.5;
 const BATTERY_STEP_PCT = 5;
+
+function ModelStepper({ inputs: { model, modelNames } }: { inputs: PlanningInputs }): ReactElement {
+  const { mapSettings } = useStores();
+  const formatter = useFormatter();
+  const index = modelNames.indexOf(model.model);
+  return (
+    <StepperRow
+      title={model.model}
+      subtitle={`${formatter.formatPower(model.nominalKW).text} · ${formatter.formatEnergy(model.batteryCapacityKWh).text}`}
+      decrement={{ label: t("trips.settings.previousModel"), isDisabled: index === 0 }}
+      increment={{ label: t("trips.settings.nextModel"), isDisabled: index === modelNames.length - 1 }}
+      onStep={(direction) => mapSettings.update({ modelName: modelNames[index + direction] ?? null })}
+    />
+  );
+}
 
 function SpeedStepper({ inputs }: { inputs: PlanningInputs }): ReactElement {
   const { planner } = useStores();
@@ -70,14 +85,7 @@ export function PlanningSettings(): ReactElement {
   const usesBoatFigures = useStore(mapSettings, (settings) => settings.usesBoatFigures);
   return (
     <>
-      {inputs.modelNames.length > 1 && (
-        <ChoiceTabs
-          label={t("trips.settings.model")}
-          options={inputs.modelNames.map((name) => ({ value: name, label: name }))}
-          value={inputs.model.model}
-          onChange={(modelName) => mapSettings.update({ modelName })}
-        />
-      )}
+      {inputs.modelNames.length > 1 && <ModelStepper inputs={inputs} />}
       <SpeedStepper inputs={inputs} />
       <BatteryStepper battery={inputs.battery} />
       {inputs.hasBoatFigures && (

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetFlatList, type BottomSheetFlatListMethods } from "@gorhom/bottom-sheet";
 import type { Coordinate } from "@leeway/contract/fields";
 import { type ReactElement, useRef, useState } from "react";
 import { type ListRenderItemInfo, StyleSheet, View } from "react-native";
@@ -39,8 +39,15 @@ export function TripPanel({
   const waypoints = useStore(planner, ({ plan }) => plan.waypoints);
   const legs = getLegs(waypoints);
   const sheetRef = useRef<BottomSheet>(null);
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const toggle = { isExpanded, onToggle: () => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1) };
+
+  function handleSnap(index: number): void {
+    setIsExpanded(index === 1);
+    // The collapsed panel shows the top of the list, which is the summary.
+    if (index === 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function renderWaypoint({ item, index }: ListRenderItemInfo<PlanWaypoint>): ReactElement {
     return (
@@ -106,9 +113,10 @@ export function TripPanel({
       backgroundStyle={styles.background}
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}
-      onChange={(index) => setIsExpanded(index === 1)}
+      onChange={handleSnap}
     >
       <BottomSheetFlatList
+        ref={listRef}
         data={waypoints}
         keyExtractor={({ key }: PlanWaypoint) => key}
         renderItem={renderWaypoint}

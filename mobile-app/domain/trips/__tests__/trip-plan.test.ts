@@ -2,7 +2,6 @@ import { expect, it } from "vitest";
 import {
   addWayBack,
   addWaypoint,
-  clearWaypoints,
   createTripPlan,
   deleteWaypoint,
   getPlanCoordinates,
@@ -77,7 +76,7 @@ it("refuses a way back that exceeds the limit", () => {
 });
 
 it("undoes edits in reverse order", () => {
-  const plan = clearWaypoints(addWayBack(deleteWaypoint(PLAN, KEYS[0])));
+  const plan = addWaypoint(addWayBack(deleteWaypoint(PLAN, KEYS[0])), A);
 
   expect(getPlanCoordinates(undoEdit(undoEdit(plan)))).toEqual([B, C]);
 });
