@@ -7,12 +7,21 @@ import { OUTBOUND_COURSE_DEG } from "./route";
 
 /** The longest interval that still counts as a live link, which keeps seeding quick. */
 const SAMPLE_INTERVAL_S = 4;
+const DEPARTURE_HOUR = 10;
 
 const PLANS = [
-  { ageH: 554, turnKm: 6.5, outPct: 42, backPct: 30, currentKn: 0.3, speedRatio: 0.95, alarmCodes: [] },
-  { ageH: 383, turnKm: 3.8, outPct: 58, backPct: 42, currentKn: 0, speedRatio: 0.94, alarmCodes: [] },
-  { ageH: 219, turnKm: 10.4, outPct: 36, backPct: 40, currentKn: 0.6, speedRatio: 0.94, alarmCodes: ["B12"] },
-  { ageH: 49, turnKm: 5.2, outPct: 30, backPct: 48, currentKn: 0.2, speedRatio: 0.96, alarmCodes: [] },
+  { ageDays: 23, turnKm: 6.5, outPct: 42, backPct: 30, currentKn: 0.3, speedRatio: 0.95, alarmCodes: [] },
+  { ageDays: 16, turnKm: 3.8, outPct: 58, backPct: 42, currentKn: 0, speedRatio: 0.94, alarmCodes: [] },
+  {
+    ageDays: 9,
+    turnKm: 10.4,
+    outPct: 36,
+    backPct: 40,
+    currentKn: 0.6,
+    speedRatio: 0.94,
+    alarmCodes: ["B12"],
+  },
+  { ageDays: 2, turnKm: 5.2, outPct: 30, backPct: 48, currentKn: 0.2, speedRatio: 0.96, alarmCodes: [] },
 ];
 
 function simulateRoundTrip(
@@ -25,7 +34,7 @@ function simulateRoundTrip(
     SIMULATED_MODEL.table.map((row) => ({ ...row, speedKmh: row.speedKmh * plan.speedRatio })),
   );
   const playback = createPlayback(buildSimulatedContext({ productId, createId: () => id }));
-  let timeMs = nowMs - plan.ageH * MS_PER_HOUR;
+  let timeMs = new Date(nowMs - plan.ageDays * 24 * MS_PER_HOUR).setHours(DEPARTURE_HOUR);
   const advance = (alarmCodes: readonly string[]): void => {
     playback.playSample(readBoat(boat, timeMs, alarmCodes));
     boat.step(SAMPLE_INTERVAL_S);

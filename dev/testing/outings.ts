@@ -1,8 +1,7 @@
-import { MS_PER_HOUR } from "@/domain/units/conversions";
 import { buildDemoOutings } from "../simulation/demo-outings";
 import { launchPhone, type TestPhone } from "./test-phone";
 
-export const ALL_PERMISSIONS = {
+const ALL_PERMISSIONS = {
   location: "granted",
   backgroundLocation: "granted",
   notifications: "granted",
@@ -25,24 +24,8 @@ export function createBoatDriver(advanceTimers: (durationMs: number) => Promise<
 }
 
 /** Adds the demo round trips, which are enough for a fit, and returns them oldest first. */
-export function addPastOutings({ stores, ports }: TestPhone, productId: string, nowMs = Date.now()) {
-  const outings = buildDemoOutings(productId, ports.createId, nowMs);
+export function addPastOutings({ stores, ports }: TestPhone, productId: string) {
+  const outings = buildDemoOutings(productId, ports.createId, Date.now());
   for (const outing of outings) stores.logbook.add(outing);
   return outings;
-}
-
-/** Copies of the demo round trips, 12 hours apart and going back from `nowMs`. */
-export function buildManyOutings(productId: string, outingCount: number, nowMs: number) {
-  const templates = buildDemoOutings(productId, () => crypto.randomUUID(), nowMs);
-  return Array.from({ length: outingCount }, (_, index) => {
-    const template = templates[index % templates.length];
-    const startMs = nowMs - (index + 1) * 12 * MS_PER_HOUR;
-    const endMs = startMs + Date.parse(template.endedAt) - Date.parse(template.startedAt);
-    return {
-      ...template,
-      id: crypto.randomUUID(),
-      startedAt: new Date(startMs).toISOString(),
-      endedAt: new Date(endMs).toISOString(),
-    };
-  });
 }

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { addPastOutings, buildManyOutings } from "../../dev/testing/outings";
+import { addPastOutings } from "../../dev/testing/outings";
 import { navigate, press, renderApp, renderGuestApp, typeText } from "../../dev/testing/render-app";
 import { launchPhone } from "../../dev/testing/test-phone";
 
@@ -15,7 +15,7 @@ async function renderWithOutings() {
   return { ...phone, outboard, outings };
 }
 
-async function openEntry(day = "Monday 29 June") {
+async function openEntry(day = "Monday 29 Jun") {
   const phone = await renderWithOutings();
   await navigate("Logbook");
   await press(day);
@@ -42,7 +42,13 @@ describe("the Logbook", () => {
 
   it("steps back to an earlier season", async () => {
     const phone = await renderWithOutings();
-    act(() => phone.stores.logbook.add(buildManyOutings(phone.outboard.id, 1, Date.UTC(2024, 7, 15))[0]));
+    act(() =>
+      phone.stores.logbook.add({
+        ...phone.outings[0],
+        startedAt: "2024-08-15T10:00:00Z",
+        endedAt: "2024-08-15T12:00:00Z",
+      }),
+    );
     await navigate("Logbook");
 
     await press("Earlier season");
@@ -54,7 +60,7 @@ describe("the Logbook", () => {
 
 describe("an entry", () => {
   it("shows its figures and alarms", async () => {
-    await openEntry("Monday 22 June");
+    await openEntry("Monday 22 Jun");
 
     expect(screen.getByLabelText("Distance, 20.8 km")).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Consumption, \d{3} Wh\/km$/)).toBeOnTheScreen();
@@ -90,7 +96,7 @@ describe("an entry", () => {
     await press("Delete");
 
     expect(screen.getByLabelText("Outings, 3")).toBeOnTheScreen();
-    expect(screen.queryByText("Monday 29 June")).toBeNull();
+    expect(screen.queryByText("Monday 29 Jun")).toBeNull();
   });
 });
 

@@ -44,14 +44,13 @@ export function getAdviceWording(
         title: t("returnAdvice.advice.turnNow.title"),
         detail: t("returnAdvice.advice.turnNow.detail", { distance, speed, throttle }),
       };
-    case "change-speed":
+    case "change-speed": {
+      const change = t(`returnAdvice.advice.changeSpeed.${advice.direction}`, { speed });
       return {
-        title: t(`returnAdvice.advice.changeSpeed.${advice.direction}`, { speed }),
-        detail: t(`returnAdvice.advice.changeSpeed.${figures.isHeadingBack ? "inbound" : "outbound"}`, {
-          distance,
-          throttle,
-        }),
+        title: figures.isHeadingBack ? change : t("returnAdvice.advice.changeSpeed.outbound", { change }),
+        detail: t("returnAdvice.advice.changeSpeed.detail", { distance, throttle }),
       };
+    }
     case "not-enough":
       return {
         title: t("returnAdvice.advice.notEnough.title"),

@@ -1,6 +1,18 @@
+import { LIMITS } from "@leeway/contract/limits";
 import type { Outing } from "@leeway/contract/outings";
+import { encodeOutingTrack } from "@/domain/outing/outing-track";
 import { DEMO_OUTBOARD } from "../../seed/demo-owner";
+import { HOME_HARBOUR } from "../../simulation/lake";
 import type { AppDriver, ScreenshotState } from "../screenshot-state";
+
+const LOOP_WITH_GAP = [
+  { ...HOME_HARBOUR, isAfterGap: false },
+  { lat: 47.672, lon: 9.295, isAfterGap: false },
+  { lat: 47.652, lon: 9.33, isAfterGap: false },
+  { lat: 47.645, lon: 9.285, isAfterGap: true },
+  { lat: 47.668, lon: 9.258, isAfterGap: false },
+  { ...HOME_HARBOUR, isAfterGap: false },
+];
 
 /** Opens the demo outing that has an alarm, with `changes` applied to it. */
 async function openEntry(app: AppDriver, changes: Partial<Outing> = {}): Promise<void> {
@@ -41,12 +53,31 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     });
     await app.navigate("Logbook");
   },
+  async "list-full"(app) {
+    await app.signIn();
+    await app.setOnline(false);
+    await app.page.evaluate((maxCount) => {
+      const { logbook } = preview.stores;
+      const [outing] = logbook.getState().values();
+      // Without tracks and bins, a full logbook fits into the browser's storage.
+      for (let count = logbook.getState().size; outing && count <= maxCount; count++) {
+        logbook.add({
+          ...outing,
+          id: crypto.randomUUID(),
+          productId: outing.id,
+          track: "",
+          speedPowerBins: [],
+        });
+      }
+    }, LIMITS.outings);
+    await app.navigate("Logbook");
+  },
   entry: (app) => openEntry(app),
   async "entry-end"(app) {
     await openEntry(app);
     await app.scrollToEnd();
   },
-  "entry-gaps": (app) => openEntry(app, { gapIndexes: [40, 41, 42, 43, 44, 45, 46, 47, 48, 49, 50] }),
+  "entry-gaps": (app) => openEntry(app, encodeOutingTrack(LOOP_WITH_GAP)),
   "entry-no-track": (app) => openEntry(app, { track: "" }),
   async "entry-save-trip"(app) {
     await openEntry(app);

@@ -48,13 +48,18 @@ async function startTracking(app: AppDriver, prepareDevice: () => void): Promise
   await app.scrollToEnd();
 }
 
+/** The permission is withdrawn without the app's knowledge, which silences the GPS. */
+function silenceGps(app: AppDriver): Promise<void> {
+  return app.page.evaluate(() => preview.phone?.device.permissions.location.setStatus("denied"));
+}
+
 const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
   "card-standby": (app) => app.connect({ throttlePct: 0 }),
   "card-enough": (app) => showAdvice(app, 1.8, /Enough to get back/),
   "card-turn-soon": (app) => showAdvice(app, 0.6, /Turn back soon/),
   "card-turn-now": (app) => showAdvice(app, 0.17, /Turn back now/),
   "card-slow-down": (app) => showAdvice(app, -0.2, /Slow to/),
-  "card-not-enough": (app) => showAdvice(app, -1.2, /Nearest ramp/),
+  "card-not-enough": (app) => showAdvice(app, -1.6, /Nearest ramp/),
   async "card-low-at-return-point"(app) {
     await app.connect({ batteryPct: 8, throttlePct: 10 });
     await app.waitForText("Too little battery to go out");
@@ -79,6 +84,11 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await app.connect();
     await setLocationPermission(app, "denied");
   },
+  async "card-location-services-off"(app) {
+    await silenceGps(app);
+    await app.connect();
+    await app.waitForText("Turn on location services");
+  },
   async "card-one-way"(app) {
     await startDownstreamOuting(app);
     await app.page.evaluate(() => preview.stores.recording.setOneWay());
@@ -92,7 +102,7 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await app.waitForText("This outing cannot be saved");
   },
   async help(app) {
-    await showAdvice(app, -1.2, /Nearest ramp/);
+    await showAdvice(app, -1.6, /Nearest ramp/);
     await app.press("Get help");
   },
   async introduction(app) {
@@ -106,7 +116,7 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await app.scrollToEnd();
   },
   async "reasoning-short"(app) {
-    await showAdvice(app, -1.2, /Nearest ramp/);
+    await showAdvice(app, -1.6, /Nearest ramp/);
     await app.navigate("ReturnAdvice");
   },
   async "end-confirmation"(app) {
@@ -116,6 +126,12 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
   async "return-point"(app) {
     await startDownstreamOuting(app);
     await app.navigate("ReturnPoint");
+  },
+  async "return-point-no-position"(app) {
+    await silenceGps(app);
+    await app.connect();
+    await app.navigate("ReturnPoint");
+    await app.waitForText("Waiting for your position");
   },
   async map(app) {
     await startDownstreamOuting(app);
@@ -135,17 +151,32 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     startTracking(app, () => preview.phone?.device.permissions.notifications.setStatus("denied")),
 };
 
+const CLOCK_PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
+  async "card-no-position"(app) {
+    await app.connect();
+    await silenceGps(app);
+    await app.page.clock.runFor(32_000);
+    await app.waitForText("Waiting for your phone's position");
+  },
+  async "reasoning-heading-back"(app) {
+    await openReasoning(app);
+    await app.page.evaluate(() => preview.boat.turnAround());
+    await app.page.clock.runFor(150_000);
+    await app.waitForText("you should arrive");
+  },
+  async "reasoning-direct"(app) {
+    await openReasoning(app);
+    await app.page.evaluate(() => preview.stores.recording.setReturnPoint({ lat: 47.664, lon: 9.365 }));
+    await app.page.clock.runFor(150_000);
+    await app.waitForText("in a direct line");
+  },
+};
+
 export const STATES: ScreenshotState[] = [
   ...Object.entries(PREPARATIONS).map(([name, prepare]) => ({ name: `outing-${name}`, prepare })),
-  {
-    name: "outing-card-no-position",
+  ...Object.entries(CLOCK_PREPARATIONS).map(([name, prepare]) => ({
+    name: `outing-${name}`,
     usesClock: true,
-    async prepare(app) {
-      await app.connect();
-      // The permission is withdrawn without the app's knowledge, which silences the GPS.
-      await app.page.evaluate(() => preview.phone?.device.permissions.location.setStatus("denied"));
-      await app.page.clock.runFor(32_000);
-      await app.waitForText("Waiting for your phone's position");
-    },
-  },
+    prepare,
+  })),
 ];

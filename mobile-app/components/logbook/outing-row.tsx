@@ -33,7 +33,7 @@ export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): Reac
     formatter.formatDuration(getOutingDurationMs(outing) / MS_PER_HOUR),
     formatter.formatEnergy(outing.energyKWh),
   ];
-  const trailing = (
+  const statusIcons = (
     <View style={styles.icons}>
       {outing.alarms.length > 0 && (
         <StatusIcon name="warning" label={t("logbook.hasAlarms")} color={colors.warning.accent} />
@@ -44,18 +44,17 @@ export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): Reac
       {syncStatus === "refused" && (
         <StatusIcon name="sync-problem" label={t("sync.refused")} color={colors.danger.accent} />
       )}
-      <Icon name="chevron-right" size={24} color={colors.foregroundTertiary} />
     </View>
   );
   return (
     <ListRow
       leading={<RouteThumbnail path={decodeOutingTrack(outing)} />}
-      title={format(outing.startedAt, "EEEE d MMMM")}
+      title={format(outing.startedAt, "EEEE d MMM")}
       subtitle={figures.map(({ value, unit }) => `${value}\u00a0${unit}`).join(" · ")}
-      trailing={trailing}
+      trailing={outing.alarms.length > 0 || syncStatus !== "synced" ? statusIcons : undefined}
       onPress={onPress}
     />
   );
 }
 
-const styles = StyleSheet.create({ icons: { flexDirection: "row", alignItems: "center", gap: SPACE.xs } });
+const styles = StyleSheet.create({ icons: { width: 24, alignItems: "center", gap: SPACE.xs } });

@@ -6,12 +6,17 @@ import { AppText, MetricValue, SPACE, Surface, useColors } from "@/design-system
 import type { ReturnFigures } from "@/domain/return/return-estimate";
 import { t } from "@/i18n";
 
-type EnergyBudgetProps = Pick<ReturnFigures, "remainingKWh" | "requiredKWh" | "reserveKWh">;
+type EnergyBudgetProps = Pick<ReturnFigures, "remainingKWh" | "requiredKWh" | "reserveKWh" | "powerKW">;
 
 /** How the battery divides into the way back at the present power, the reserve and the rest. */
-export function EnergyBudget({ remainingKWh, requiredKWh, reserveKWh }: EnergyBudgetProps): ReactElement {
+export function EnergyBudget({
+  remainingKWh,
+  requiredKWh,
+  reserveKWh,
+  powerKW,
+}: EnergyBudgetProps): ReactElement {
   const colors = useColors();
-  const { formatEnergy } = useFormatter();
+  const { formatEnergy, formatPower } = useFormatter();
   const spareKWh = remainingKWh - requiredKWh - reserveKWh;
   const parts = [
     { label: t("returnAdvice.budget.required"), energyKWh: requiredKWh, color: colors.water.accent },
@@ -30,9 +35,14 @@ export function EnergyBudget({ remainingKWh, requiredKWh, reserveKWh }: EnergyBu
 
   return (
     <Surface isMain style={styles.card}>
-      <View accessible>
-        <AppText variant="label">{t("returnAdvice.budget.title")}</AppText>
-        <MetricValue size="large" {...formatEnergy(remainingKWh)} />
+      <View accessible style={styles.header}>
+        <View>
+          <AppText variant="label">{t("returnAdvice.budget.title")}</AppText>
+          <MetricValue size="large" {...formatEnergy(remainingKWh)} />
+        </View>
+        <AppText variant="secondary">
+          {t("returnAdvice.budget.basis", { power: formatPower(powerKW).text })}
+        </AppText>
       </View>
       <View aria-hidden style={styles.bar}>
         {parts.map(({ label, color }, index) => (
@@ -56,6 +66,7 @@ export function EnergyBudget({ remainingKWh, requiredKWh, reserveKWh }: EnergyBu
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.m },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", justifyContent: "space-between" },
   bar: { height: 20, flexDirection: "row", gap: 2, borderRadius: SPACE.s, overflow: "hidden" },
   legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACE.s },
 });

@@ -12,8 +12,8 @@ export const returnAdvice = {
     changeSpeed: {
       slower: "Slow to {{speed}}",
       faster: "Speed up to {{speed}}",
-      outbound: "Turn back at {{throttle}} throttle · {{distance}}",
-      inbound: "{{distance}} · hold {{throttle}} throttle",
+      outbound: "{{change}} and turn back",
+      detail: "{{distance}} · hold {{throttle}} throttle",
     },
     notEnough: {
       title: "Not enough to get back",
@@ -64,6 +64,7 @@ export const returnAdvice = {
   },
   budget: {
     title: "In the battery",
+    basis: "Back at {{power}}",
     required: "Way back",
     reserve: "Reserve",
     spare: "To spare",

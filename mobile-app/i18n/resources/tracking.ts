@@ -1,6 +1,5 @@
 export const tracking = {
   title: "Track in background",
-  offerTitle: "Warnings in your pocket",
   offHint: "Record and get warnings with the phone in your pocket",
   onHint: "On · stops below {{minLevelPct}}% phone battery",
   warning: {

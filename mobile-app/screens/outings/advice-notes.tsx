@@ -8,8 +8,8 @@ import { AdviceNote } from "@/components/outings/advice-panel";
 import { useServices, useStores } from "@/composition/app-context";
 import { useFocusedStore } from "@/composition/use-focused-store";
 import { t } from "@/i18n";
-import { BackgroundTrackingSwitch } from "@/screens/outings/background-tracking-switch";
 import { HelpSheet } from "@/screens/outings/help-sheet";
+import { BatteryWarning, TrackingProblemNotice } from "@/screens/outings/tracking-consent";
 
 function RampNote({ onGetHelp }: { onGetHelp(): void }): ReactElement {
   const { recording, pois } = useStores();
@@ -65,6 +65,7 @@ export function UrgentNotes(): ReactElement {
 
 /** Its sheet closes with it, as soon as tracking is on. */
 function TrackingOffer(): ReactElement {
+  const { tracking } = useStores();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -74,8 +75,9 @@ function TrackingOffer(): ReactElement {
         action={{ label: t("returnAdvice.notes.turnOn"), onPress: () => setIsOpen(true) }}
       />
       {isOpen && (
-        <Sheet title={t("tracking.offerTitle")} onClose={() => setIsOpen(false)}>
-          <BackgroundTrackingSwitch isOffered />
+        <Sheet title={t("tracking.title")} onClose={() => setIsOpen(false)}>
+          <TrackingProblemNotice />
+          <BatteryWarning onConfirm={tracking.start} onCancel={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>

@@ -34,11 +34,12 @@ function RecordedTrackRow(): ReactElement {
 }
 
 /** A card of its own. The battery warning is inline, because the switch also sits inside a sheet. */
-export function BackgroundTrackingSwitch({ isOffered = false }: { isOffered?: boolean }): ReactElement {
+export function BackgroundTrackingSwitch(): ReactElement {
   const { tracking, backgroundTrack } = useStores();
   const isOn = useStore(tracking, ({ status }) => status === "on");
   const hasTrack = useStore(backgroundTrack, ({ points }) => points.length > 1);
-  const [isWarningOpen, setIsWarningOpen] = useState(isOffered);
+  const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const closeWarning = (): void => setIsWarningOpen(false);
   return (
     <View style={styles.stack}>
       <ListGroup>
@@ -54,7 +55,11 @@ export function BackgroundTrackingSwitch({ isOffered = false }: { isOffered?: bo
         />
         {hasTrack && <RecordedTrackRow />}
       </ListGroup>
-      {isWarningOpen ? <BatteryWarning onClose={() => setIsWarningOpen(false)} /> : <TrackingProblemNotice />}
+      {isWarningOpen ? (
+        <BatteryWarning onConfirm={() => tracking.start().then(closeWarning)} onCancel={closeWarning} />
+      ) : (
+        <TrackingProblemNotice />
+      )}
     </View>
   );
 }

@@ -32,7 +32,7 @@ function PickerMap({ initialCamera, coordinate, onChange }: PickerMapProps): Rea
       camera={camera}
       ownPosition={ownPosition}
       lines={buildTrackLines("track", points, colors.water.accent)}
-      markers={[buildReturnPointMarker(coordinate, colors.energy.accent)]}
+      markers={[buildReturnPointMarker(coordinate, colors.primary)]}
       onPress={onChange}
       onLongPress={onChange}
       onMarkerDragEnd={(_markerId, dragged) => onChange(dragged)}

@@ -41,8 +41,14 @@ export function TrackingProblemNotice(): ReactElement | null {
   );
 }
 
-/** Comes before the permission request. `onClose` is called for either answer, once it has taken effect. */
-export function BatteryWarning({ onClose }: { onClose(): void }): ReactElement {
+/** Comes before the permission request. */
+export function BatteryWarning({
+  onConfirm,
+  onCancel,
+}: {
+  onConfirm(): void;
+  onCancel(): void;
+}): ReactElement {
   const { tracking } = useStores();
   const colors = useColors();
   const isStarting = useStore(tracking, ({ status }) => status === "starting");
@@ -59,12 +65,12 @@ export function BatteryWarning({ onClose }: { onClose(): void }): ReactElement {
         {t("tracking.warning.message", LIMIT)}
       </AppText>
       <Columns>
-        <ActionButton isCompact variant="secondary" label={t("tracking.warning.cancel")} onPress={onClose} />
+        <ActionButton isCompact variant="secondary" label={t("tracking.warning.cancel")} onPress={onCancel} />
         <ActionButton
           isCompact
           isBusy={isStarting}
           label={t("tracking.warning.confirm")}
-          onPress={() => tracking.start().then(onClose)}
+          onPress={onConfirm}
         />
       </Columns>
     </Surface>

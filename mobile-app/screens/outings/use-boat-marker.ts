@@ -12,7 +12,7 @@ export function useBoatMarker(): OwnPosition | null {
     position && {
       coordinate: position,
       headingDeg: position.courseDeg,
-      color: colors.primary,
+      color: colors.water.accent,
       accessibilityLabel: t("returnAdvice.ownPosition"),
     }
   );

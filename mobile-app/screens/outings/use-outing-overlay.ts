@@ -35,7 +35,7 @@ function useReturnPointMarkers(): MapMarker[] {
   const colors = useColors();
   const returnPoint = useFocusedStore(useStores().recording, ({ outing }) => outing?.summary.returnPoint);
   return returnPoint?.kind === "point"
-    ? [buildReturnPointMarker(returnPoint.coordinate, colors.energy.accent)]
+    ? [buildReturnPointMarker(returnPoint.coordinate, colors.primary)]
     : [];
 }
 
