@@ -58,7 +58,7 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await app.setOnline(false);
     await app.page.evaluate((maxCount) => {
       const { logbook } = preview.stores;
-      const [outing] = logbook.getState().values();
+      const outing = [...logbook.getState().values()].at(-1);
       // Without tracks and bins, a full logbook fits into the browser's storage.
       for (let count = logbook.getState().size; outing && count <= maxCount; count++) {
         logbook.add({

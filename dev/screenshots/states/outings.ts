@@ -167,7 +167,7 @@ const CLOCK_PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
   async "reasoning-direct"(app) {
     await openReasoning(app);
     await app.page.evaluate(() => preview.stores.recording.setReturnPoint({ lat: 47.664, lon: 9.365 }));
-    await app.page.clock.runFor(150_000);
+    await app.page.clock.runFor(60_000);
     await app.waitForText("in a direct line");
   },
 };

@@ -42,13 +42,16 @@ function describeDrift(
 
 /** The steps from the distance to the energy, in plain words. */
 export function buildReasons(figures: ReturnFigures, formatter: Formatter): Reason[] {
-  const { basis, isLearning } = figures;
+  const { basis, hasGaps, isLearning } = figures;
   const { formatDistance, formatEnergy, formatPower, formatSpeed } = formatter;
   return [
     {
       icon: basis === "track" ? "route" : "straighten",
       title: t(`returnAdvice.reasons.${basis}.title`, { distance: formatDistance(figures.distanceKm).text }),
-      detail: t(`returnAdvice.reasons.${basis}.detail`),
+      detail:
+        basis === "track" && hasGaps
+          ? t("returnAdvice.reasons.track.gaps")
+          : t(`returnAdvice.reasons.${basis}.detail`),
     },
     {
       icon: "speed",

@@ -22,6 +22,8 @@ const ARRIVAL_DISTANCE_KM = 0.1;
 export interface ReturnFigures {
   distanceKm: number;
   basis: ReturnRoute["basis"];
+  /** Part of the way along the track is a straight bridge. */
+  hasGaps: boolean;
   isHeadingBack: boolean;
   /** The best estimate. */
   returnKWh: number;
@@ -70,6 +72,7 @@ export function estimateReturn(
   const figures = {
     distanceKm,
     basis: route.basis,
+    hasGaps: route.hasGaps,
     isHeadingBack: route.progress.heading !== "away",
     returnKWh: distanceKm * present.expectedKWhPerKm,
     requiredKWh: distanceKm * present.requiredKWhPerKm,

@@ -9,11 +9,12 @@ import type { TrackNode } from "./track-graph";
 
 /** The part of the estimate that depends on the whole track. It changes per track point, not per frame. */
 export interface ReturnRoute {
-  /** `direct` while the boat is closing on the return point by a new route. */
+  /** `direct` while the boat is closing on the return point by a new route, or no part of the track leads there. */
   basis: "track" | "direct";
   /** Along the track whatever the basis, from the last track point to the return point. */
   path: readonly PathPoint[];
   pathKm: number;
+  hasGaps: boolean;
   returnPoint: Coordinate;
   drift: ReturnDrift;
   progress: Progress;
@@ -39,8 +40,11 @@ export function planReturnRoute({ nodes, returnPoint, model, ...input }: RouteIn
     directKm: getDistanceKm(last.point, returnPoint),
   };
   const progress = input.hasNewNode ? updateProgress(input.progress, distances) : input.progress;
+  const hasGaps = path.points.some((point) => point.isAfterGap);
+  const isSingleBridge = hasGaps && path.legs.length === 1;
   return {
-    basis: progress.heading === "closing" ? "direct" : "track",
+    hasGaps,
+    basis: progress.heading === "closing" || isSingleBridge ? "direct" : "track",
     path: path.points,
     pathKm: path.distanceKm,
     returnPoint,

@@ -72,10 +72,14 @@ export const returnAdvice = {
   },
   reasons: {
     title: "How Leeway works this out",
-    track: { title: "{{distance}} along your track", detail: "The way you came, with any loops cut out." },
+    track: {
+      title: "{{distance}} along your track",
+      detail: "The way you came, with any loops cut out.",
+      gaps: "The way you came, with any loops cut out. Dashed parts are straight lines and may cross land.",
+    },
     direct: {
       title: "{{distance}} in a direct line",
-      detail: "You are closing in by a new route. Leeway has no chart, so the real way may be longer.",
+      detail: "You have not come this way and Leeway has no chart, so the real way may be longer.",
     },
     pace: {
       title: "Returning at {{power}}",

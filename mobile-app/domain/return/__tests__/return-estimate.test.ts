@@ -40,6 +40,14 @@ describe("return path", () => {
     expect(voyage.getEstimate().figures.distanceKm).toBeCloseTo(1, 1);
   });
 
+  it("is labelled direct when no part of the track leads to the return point", () => {
+    const voyage = goDownstream().send({
+      kind: "set-return-point",
+      coordinate: getDestination(START, 6, 90),
+    });
+    expect(voyage.getEstimate().figures).toMatchObject({ basis: "direct", distanceKm: expect.closeTo(2, 1) });
+  });
+
   it("leads to a moved return point", () => {
     const voyage = goDownstream().send({
       kind: "set-return-point",
