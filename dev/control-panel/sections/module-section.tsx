@@ -3,7 +3,7 @@ import { AppText } from "@/design-system";
 import { SIMULATED_MODULES } from "../../fakes/module-simulator/module-simulator";
 import { Chip, ChipRow, PanelSection, PercentChips, type SectionProps, ToggleChip } from "../controls";
 
-const ALARMS = { L60: "Notice", B12: "Warning", M21: "Critical", X99: "Unknown" };
+const ALARMS = { L60: "Info", B12: "Warning", M21: "Critical", X99: "Unknown" };
 
 export function ModuleSection({ preview: { simulator } }: SectionProps): ReactElement {
   return (

@@ -3,7 +3,7 @@ export const alarms = {
   detailTitle: "Alarm",
   active: "Active",
   history: "History",
-  severity: { info: "Notice", warning: "Warning", critical: "Critical" },
+  severity: { info: "Info", warning: "Warning", critical: "Critical" },
   state: { active: "active", cleared: "cleared" },
   moreCount: "+{{count}} more",
   seeAll: "See all {{count}} active alarms",
