@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, useWindowDimensions } from "react-native";
 import { useColors } from "@/design-system/theme/theme-context";
 import { FONTS } from "@/design-system/tokens";
 
@@ -18,6 +18,9 @@ export interface MetricValueProps {
   /** The text shrinks to fit this width. */
   maxWidth?: number;
 }
+
+/** Values start large, so they follow the phone's text size only this far. */
+const MAX_FONT_SCALE = 1.3;
 
 /** Archivo's approximate advance widths, relative to the font size. */
 const CHARACTER_WIDTH = 0.62;
@@ -40,17 +43,14 @@ export function MetricValue({
 }: MetricValueProps): ReactElement {
   const colors = useColors();
   const fullSize = SIZES[size];
-  // Shrinks the value and the unit together. `adjustsFontSizeToFit` then only handles enlarged text.
-  const scale = Math.min(
-    1,
-    maxWidth / (estimateWidth(value, fullSize.valueSize) + estimateWidth(` ${unit}`, fullSize.unitSize)),
-  );
+  const fullWidth = estimateWidth(value, fullSize.valueSize) + estimateWidth(` ${unit}`, fullSize.unitSize);
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE, maxWidth / fullWidth);
   const valueSize = scale * fullSize.valueSize;
   return (
     <Text
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.3}
+      allowFontScaling={false}
       style={[
         styles.value,
         { color: color ?? colors.foreground, fontSize: valueSize, letterSpacing: -0.03 * valueSize },

@@ -49,7 +49,11 @@ export function ListRow({
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
-      {trailing ?? (onPress && !control && <RowIndicator isSelected={isSelected} />)}
+      {trailing ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : (
+        onPress && !control && <RowIndicator isSelected={isSelected} />
+      )}
     </>
   );
   return (
@@ -84,4 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.gap,
   },
   texts: { flex: 1 },
+  trailing: { maxWidth: "40%" },
 });

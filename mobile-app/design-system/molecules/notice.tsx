@@ -60,7 +60,7 @@ export function Notice({ tone, icon, title, detail, badge, onPress, action }: No
     );
   }
   return (
-    <View style={[styles.notice, { backgroundColor }]}>
+    <View style={[styles.notice, styles.wrapping, { backgroundColor }]}>
       {content}
       {action && <ActionButton isCompact {...action} />}
     </View>
@@ -77,7 +77,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.gap,
     borderRadius: RADIUS.control,
   },
-  texts: { flex: 1 },
+  // The action moves below the text when it would leave the text less than its basis.
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 125 },
   titleLine: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACE.s },
   title: { flexShrink: 1, fontFamily: FONTS.extraBold },
 });
