@@ -110,7 +110,7 @@ describe("Delete account", () => {
     await press("Delete my account");
 
     expect(
-      screen.getByText("Deletion did not complete. Nothing was removed from this phone."),
+      screen.getByText("Deletion is not confirmed. Nothing was removed from this phone."),
     ).toBeOnTheScreen();
     expect(stores.session.getState()).toMatchObject({ status: "signedIn", email: OWNER_EMAIL });
   });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   advanceTimers,
   openTab,
@@ -149,4 +149,26 @@ it("returns to sign-in after signing out", async () => {
   await press("Sign out");
 
   expect(screen.getByText("Continue as guest")).toBeOnTheScreen();
+});
+
+it("continues as a guest after a 401", async () => {
+  await expireSession(await renderConnectedApp());
+
+  await press("Continue as guest");
+  await press("Continue as guest");
+
+  expect(screen.getByText("Connect your outboard")).toBeOnTheScreen();
+});
+
+it("requests one code when the keyboard's send key is pressed twice", async () => {
+  const { server } = await renderApp();
+  server.switches.delayMs = 1_000;
+  await typeText("E-mail address", OWNER_EMAIL);
+
+  fireEvent(screen.getByLabelText("E-mail address"), "submitEditing");
+  await advanceTimers(100);
+  fireEvent(screen.getByLabelText("E-mail address"), "submitEditing");
+  await advanceTimers(2_000);
+
+  expect(server.mailer.sentMails).toHaveLength(1);
 });

@@ -5,6 +5,12 @@ async function requestCode(app: AppDriver, email = "owner@example.com"): Promise
   await app.press("Send me a code");
 }
 
+async function expireSession(app: AppDriver): Promise<void> {
+  await app.connect();
+  app.backend.fakeApi.switches.isUnauthorized = true;
+  await app.page.evaluate(() => preview.stores.sync.synchronize());
+}
+
 export const STATES: ScreenshotState[] = [
   { name: "sign-in", prepare: async () => {} },
   { name: "sign-in-invalid-address", prepare: (app) => requestCode(app, "owner@example") },
@@ -37,12 +43,12 @@ export const STATES: ScreenshotState[] = [
       await app.waitForText("not right");
     },
   },
+  { name: "sign-in-session-ended", prepare: expireSession },
   {
-    name: "sign-in-session-ended",
+    name: "sign-in-switch-to-guest",
     async prepare(app) {
-      await app.connect();
-      app.backend.fakeApi.switches.isUnauthorized = true;
-      await app.page.evaluate(() => preview.stores.sync.synchronize());
+      await expireSession(app);
+      await app.press("Continue as guest");
     },
   },
 ];

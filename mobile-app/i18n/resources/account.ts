@@ -68,7 +68,7 @@ export const account = {
     title: "Delete account",
     hint: "Removes all your data for good",
     warning: "This is permanent",
-    introduction: "The account {{email}} is deleted, and all your phones are signed out.",
+    introduction: "This deletes {{email}} and signs out all your phones.",
     items: {
       products: "Products and their pairings",
       trips: "Trips and logbook",
@@ -78,7 +78,7 @@ export const account = {
     confirmationWord: "DELETE",
     confirmationLabel: "Type “DELETE” to confirm",
     submit: "Delete my account",
-    failed: "Deletion did not complete. Nothing was removed from this phone.",
+    failed: "Deletion is not confirmed. Nothing was removed from this phone.",
     done: "Your account has been deleted.",
   },
 } as const;

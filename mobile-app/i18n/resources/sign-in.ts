@@ -10,6 +10,11 @@ export const signIn = {
   passkeyFailed: "This phone has no passkey that it can use for Leeway. Sign in with an e-mail code.",
   continueAsGuest: "Continue as guest",
   backToApp: "Not now",
+  switchToGuest: {
+    title: "Continue as a guest?",
+    message:
+      "Your outboard disconnects and your account's data leaves this phone. Unsent changes wait here until you sign in again.",
+  },
   code: {
     title: "Check your e-mail",
     introduction: "We sent a six-digit code to {{email}}.",

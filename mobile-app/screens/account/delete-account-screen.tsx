@@ -5,19 +5,17 @@ import { DeletionWarning } from "@/components/account/deletion-warning";
 import { FailureNotice } from "@/components/account/failure-notice";
 import { StackPage } from "@/components/common/page";
 import { useStores } from "@/composition/app-context";
-import { ActionButton, TextField, useSnackbar } from "@/design-system";
+import { ActionButton, TextField } from "@/design-system";
 import { t } from "@/i18n";
 import { useAccountEmail } from "@/screens/account/use-account-email";
 
 export function DeleteAccountScreen(): ReactElement {
   const { accountDeletion } = useStores();
-  const showMessage = useSnackbar();
   const email = useAccountEmail();
   const [confirmationText, setConfirmationText] = useState("");
   const deletion = useMutation({
     mutationFn: accountDeletion.deleteAccount,
     onMutate: () => Keyboard.dismiss(),
-    onSuccess: () => showMessage(t("account.deletion.done")),
   });
 
   const isConfirmed = confirmationText.trim().toUpperCase() === t("account.deletion.confirmationWord");

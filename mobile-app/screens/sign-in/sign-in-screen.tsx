@@ -7,10 +7,12 @@ import { useStore } from "zustand";
 import { describeError } from "@/components/common/describe-error";
 import { WelcomeHeader } from "@/components/sign-in/welcome-header";
 import { useStores } from "@/composition/app-context";
-import { ActionButton, Notice, ScreenLayout, SPACE, TextField } from "@/design-system";
+import { ActionButton, ScreenLayout, SPACE, TextField } from "@/design-system";
 import { parseUserInput } from "@/domain/user-input-error";
 import { t } from "@/i18n";
 import { PasskeyButton } from "@/screens/sign-in/passkey-button";
+import { SessionNotice } from "@/screens/sign-in/session-notice";
+import { SkipButtons } from "@/screens/sign-in/skip-buttons";
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -26,6 +28,11 @@ export function SignInScreen(): ReactElement {
     },
   });
 
+  function requestCode(): void {
+    // The keyboard's send key stays enabled, and each request uses one of the address's hourly codes.
+    if (!codeRequest.isPending) codeRequest.mutate();
+  }
+
   function changeEmail(text: string): void {
     setEmailText(text);
     codeRequest.reset();
@@ -34,9 +41,7 @@ export function SignInScreen(): ReactElement {
   return (
     <ScreenLayout>
       <WelcomeHeader />
-      {sessionState.status === "expired" && (
-        <Notice tone="warning" icon="lock-clock" {...t("signIn.expired", { returnObjects: true })} />
-      )}
+      <SessionNotice />
       <View style={styles.form}>
         <TextField
           label={t("signIn.emailLabel")}
@@ -49,23 +54,11 @@ export function SignInScreen(): ReactElement {
           autoCorrect={false}
           enterKeyHint="send"
           onChangeText={changeEmail}
-          onSubmitEditing={() => codeRequest.mutate()}
+          onSubmitEditing={requestCode}
         />
-        <ActionButton
-          label={t("signIn.sendCode")}
-          isBusy={codeRequest.isPending}
-          onPress={codeRequest.mutate}
-        />
+        <ActionButton label={t("signIn.sendCode")} isBusy={codeRequest.isPending} onPress={requestCode} />
         <PasskeyButton />
-        {sessionState.status === "signedOut" ? (
-          <ActionButton
-            label={t("signIn.continueAsGuest")}
-            variant="plain"
-            onPress={session.continueAsGuest}
-          />
-        ) : (
-          <ActionButton label={t("signIn.backToApp")} variant="plain" onPress={navigation.goBack} />
-        )}
+        <SkipButtons />
       </View>
     </ScreenLayout>
   );

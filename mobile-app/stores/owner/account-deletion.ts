@@ -1,51 +1,75 @@
+import { userSchema } from "@leeway/contract/account";
 import * as z from "zod";
+import { createStore } from "zustand/vanilla";
 import type { Ports } from "@/domain/ports/ports";
 import type { CoreStores } from "@/stores/core-stores";
-import { deleteNamespace } from "@/stores/storage/namespaces";
+import { createAccountErasure } from "@/stores/owner/account-erasure";
+import type { ReadableStore } from "@/stores/readable-store";
 
-export interface AccountDeletion {
+const ACCOUNT_PATH = "/account";
+
+/** The server can still be processing a request that timed out on the phone. */
+const MAX_PROCESSING_MS = 60_000;
+
+/** 300 days. The server keeps a session for a year after its last use, so an earlier 401 is not an expiry. */
+const MIN_SESSION_LIFETIME_MS = 300 * 86_400_000;
+
+/** `isDeleted` is true from the deletion until the next session, or until the app restarts. */
+export interface AccountDeletion extends ReadableStore<{ isDeleted: boolean }> {
   /** Deletes the account on the server, then on the phone. If it rejects, the phone's data is unchanged. */
   deleteAccount(): Promise<void>;
 }
 
 export function createAccountDeletion(
-  { files, moduleLink }: Pick<Ports, "files" | "moduleLink">,
-  { session, phoneStorage, userStorage, writeQueue, pairings }: CoreStores,
+  ports: Pick<Ports, "files" | "moduleLink">,
+  stores: CoreStores,
 ): AccountDeletion {
-  /** The namespace of a deleted account, until the phone holds nothing of it. */
-  const pendingNamespace = phoneStorage.createValue("pending-erasure", z.string().nullable(), null);
+  const { session, sync, userStorage, writeQueue } = stores;
+  const store = createStore(() => ({ isDeleted: false }));
+  const eraseAccount = createAccountErasure(ports, stores);
+  /** Set while the outcome of a deletion request is unknown. A 401 then confirms the deletion. */
+  const sentAtMs = userStorage.createValue("deletion-sent-at", z.number().nullable(), null);
+  let erasure = Promise.resolve();
 
-  async function eraseOpenAccount(): Promise<void> {
-    // A module that is not connected keeps a secret that no phone holds any more.
-    await moduleLink.revokeThisPhone().catch(() => {});
-    await pairings.removeAll();
-    await session.erase();
+  function confirmDeletion(): void {
+    if (store.getState().isDeleted) return;
+    store.setState({ isDeleted: true });
+    erasure = eraseAccount();
   }
 
-  async function erasePendingNamespace(): Promise<void> {
-    const namespace = pendingNamespace.getState();
-    if (namespace === null) return;
-    try {
-      if (namespace === userStorage.getState().namespace) await eraseOpenAccount();
-      else await deleteNamespace(writeQueue, namespace);
-      // Files come last, because a recording writes its track until the user's data closes.
-      await files.delete(namespace);
-      pendingNamespace.reset();
-    } catch {
-      // `pendingNamespace` is still set, so the next launch tries again.
-    }
+  async function sendDeletion(): Promise<void> {
+    // Proves that the session is valid and extends it, which rules out an expiry as the cause of a later 401.
+    await session.api.get(ACCOUNT_PATH, userSchema);
+    sentAtMs.set(Date.now());
+    await writeQueue.flush();
+    await session.api.send({ method: "DELETE", path: ACCOUNT_PATH });
   }
 
-  userStorage.subscribe((_, previous) => {
-    const isLaunch = previous.namespace === null;
-    if (isLaunch) void erasePendingNamespace();
+  async function clearFailedDeletion(): Promise<void> {
+    const timeMs = sentAtMs.getState();
+    if (timeMs === null || Date.now() - timeMs < MAX_PROCESSING_MS) return;
+    await session.api.get(ACCOUNT_PATH, userSchema);
+    if (sentAtMs.getState() === timeMs) sentAtMs.reset();
+  }
+
+  sync.register({ refresh: clearFailedDeletion, clearSynced: sentAtMs.reset, requeue() {} });
+  session.subscribe(({ status }) => {
+    if (status === "signedIn" || status === "guest") store.setState({ isDeleted: false });
+    const timeMs = sentAtMs.getState();
+    const isDeletionPending = timeMs !== null && Date.now() - timeMs < MIN_SESSION_LIFETIME_MS;
+    if (status === "expired" && isDeletionPending) confirmDeletion();
   });
 
   return {
+    ...store,
     async deleteAccount() {
-      await session.api.send({ method: "DELETE", path: "/account" });
-      pendingNamespace.set(userStorage.getState().namespace);
-      await erasePendingNamespace();
+      try {
+        await sendDeletion();
+        confirmDeletion();
+      } catch (error) {
+        if (!store.getState().isDeleted) throw error;
+      }
+      await erasure;
     },
   };
 }

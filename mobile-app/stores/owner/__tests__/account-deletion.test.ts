@@ -1,4 +1,5 @@
-import { afterEach, beforeEach, expect, it, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { RequestError } from "@/domain/api/request-error";
 import { launchPhone, type TestPhone } from "../../../../dev/testing/test-phone";
 
 beforeEach(() => void vi.useFakeTimers());
@@ -105,4 +106,75 @@ it("deletes the files at the next launch when the first attempt fails", async ()
   await vi.advanceTimersByTimeAsync(100);
 
   expect(await listUserData(restartedPhone)).toEqual([]);
+});
+
+/** Fails one deletion with a network error, after or before the server has handled it. */
+async function failDeletion({ ports, stores }: TestPhone, { isDelivered }: { isDelivered: boolean }) {
+  const { send } = ports.apiClient;
+  const spy = vi.spyOn(ports.apiClient, "send").mockImplementation(async (request) => {
+    if (request.method !== "DELETE") return send(request);
+    if (isDelivered) await send(request);
+    throw new RequestError({ kind: "offline" });
+  });
+  await expect(stores.accountDeletion.deleteAccount()).rejects.toThrow();
+  spy.mockRestore();
+}
+
+async function expireSession({ server, stores }: TestPhone) {
+  server.switches.isUnauthorized = true;
+  await stores.sync.synchronize();
+  await vi.advanceTimersByTimeAsync(1_000);
+}
+
+describe("when the response is lost", () => {
+  it("clears the phone at the retry", async () => {
+    const phone = await launchOwnerPhone();
+    await failDeletion(phone, { isDelivered: true });
+
+    await phone.stores.accountDeletion.deleteAccount();
+
+    expect(await listUserData(phone)).toEqual([]);
+  });
+
+  it("clears the phone at the first request after a restart", async () => {
+    const phone = await launchOwnerPhone();
+    await failDeletion(phone, { isDelivered: true });
+
+    const restartedPhone = await phone.restart();
+    await vi.advanceTimersByTimeAsync(30_000);
+
+    expect(await listUserData(restartedPhone)).toEqual([]);
+  });
+});
+
+describe("when the account still exists", () => {
+  it("keeps the data if the session had expired before the deletion", async () => {
+    const { server, stores } = await launchOwnerPhone();
+    server.switches.isUnauthorized = true;
+
+    await expect(stores.accountDeletion.deleteAccount()).rejects.toThrow();
+
+    expect(stores.contact.getState().message).toBe("A private question");
+  });
+
+  it("keeps the data at a 401 that follows a successful synchronization", async () => {
+    const phone = await launchOwnerPhone();
+    await failDeletion(phone, { isDelivered: false });
+    await vi.advanceTimersByTimeAsync(60_000);
+    await phone.stores.sync.synchronize();
+
+    await expireSession(phone);
+
+    expect(phone.stores.contact.getState().message).toBe("A private question");
+  });
+
+  it("keeps the data at an expiry a year after an undelivered request", async () => {
+    const phone = await launchOwnerPhone();
+    await failDeletion(phone, { isDelivered: false });
+    vi.setSystemTime(Date.now() + 366 * 86_400_000);
+
+    await expireSession(phone);
+
+    expect(phone.stores.contact.getState().message).toBe("A private question");
+  });
 });
