@@ -1,5 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { advanceTimers, openTab, press, renderSignedInApp, typeText } from "../../dev/testing/render-app";
+import {
+  advanceTimers,
+  navigate,
+  openTab,
+  press,
+  renderSignedInApp,
+  typeText,
+} from "../../dev/testing/render-app";
 import { launchPhone } from "../../dev/testing/test-phone";
 
 jest.useFakeTimers();
@@ -57,4 +64,25 @@ it("says when the phone's storage is full", async () => {
   await addProduct("AB12CD34");
 
   expect(screen.getByText("Could not save on this phone")).toBeOnTheScreen();
+});
+
+it("shows a missing model's error without replacing the serial's hint", async () => {
+  await renderSignedInApp();
+  await navigate("AddProduct");
+  await typeText("Serial number", "AB12CD34");
+
+  await press("Add product");
+
+  expect(screen.getByText("Choose a model from the list.")).toBeOnTheScreen();
+  expect(screen.getByText(/on the type plate/)).toBeOnTheScreen();
+});
+
+it("asks before discarding a typed serial", async () => {
+  await renderSignedInApp();
+  await navigate("AddProduct");
+  await typeText("Serial number", "AB12");
+
+  await press("Back");
+
+  expect(screen.getByText("This product has not been added yet.")).toBeOnTheScreen();
 });

@@ -116,3 +116,39 @@ it("shows Pair this phone on the owner's second phone", async () => {
 
   expect(screen.getByText("Pair this phone")).toBeOnTheScreen();
 });
+
+it("names the missing input on the disabled button", async () => {
+  const { stores } = await renderSignedInApp();
+  act(() => void stores.products.add("Leeway 6", "AB12CD34"));
+  await openPairing();
+
+  await press(MODULE.name);
+
+  expect(screen.getByRole("button", { name: "Enter the six-digit code" })).toBeDisabled();
+});
+
+it("keeps a typed serial when the search times out", async () => {
+  const { simulator } = await renderSignedInApp();
+  simulator.setInRange(false);
+  await openPairing();
+  await press("Add your outboard");
+  await typeText("Serial number", "AB12");
+
+  await advanceTimers(20_000);
+
+  expect(screen.getByDisplayValue("AB12")).toBeOnTheScreen();
+});
+
+it("does not repeat the permission request when the prompt returns to the app", async () => {
+  const { simulator, ports, setInBackground } = await renderSignedInApp();
+  const requestAccess = jest.spyOn(ports.moduleLink, "requestAccess");
+  simulator.setBluetoothState("permissionDenied");
+  await openPairing();
+
+  act(() => setInBackground(true));
+  act(() => setInBackground(false));
+  await advanceTimers(200);
+
+  expect(requestAccess).toHaveBeenCalledTimes(1);
+  expect(screen.getByText("Allow Bluetooth")).toBeOnTheScreen();
+});

@@ -7,6 +7,12 @@ async function openProfile(app: AppDriver): Promise<void> {
   await app.openTab("Profile");
 }
 
+async function enterSerial(app: AppDriver, serial: string): Promise<void> {
+  await openProfile(app);
+  await app.press("Add product");
+  await app.fill("Serial number", serial);
+}
+
 export const STATES: ScreenshotState[] = [
   {
     name: "profile-guest",
@@ -58,11 +64,23 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "profile-add-product-no-model",
+    async prepare(app) {
+      await enterSerial(app, "AB12CD34");
+      await app.press("Add product");
+    },
+  },
+  {
+    name: "profile-add-product-discard",
+    async prepare(app) {
+      await enterSerial(app, "AB12");
+      await app.press("Back");
+    },
+  },
+  {
     name: "profile-add-product-duplicate",
     async prepare(app) {
-      await openProfile(app);
-      await app.press("Add product");
-      await app.fill("Serial number", DEMO_OUTBOARD.serial);
+      await enterSerial(app, DEMO_OUTBOARD.serial);
       await app.press("Leeway 11");
       await app.press("Add product");
     },

@@ -11,8 +11,8 @@ export const pairing = {
   signal: { strong: "Strong signal", fair: "Fair signal", weak: "Weak signal" },
   codeLabel: "Code on the module",
   codeHint: "The six digits are printed on the module's label.",
-  submit: "Pair",
-  submitWithModel: "Pair with {{model}}",
+  submit: "Pair with {{model}}",
+  missing: { outboard: "Choose your outboard", module: "Choose a module", code: "Enter the six-digit code" },
   guest: {
     title: "Sign in to pair",
     message:

@@ -6,6 +6,7 @@ export const products = {
   serialHint: "8 to 12 letters and digits, on the type plate.",
   add: "Add product",
   added: "{{model}} added",
+  discardMessage: "This product has not been added yet.",
   outboardSummary: "{{power}} kW · {{capacity}} kWh",
   batterySummary: "Battery · {{capacity}} kWh",
   moduleSummary: "Connection module",

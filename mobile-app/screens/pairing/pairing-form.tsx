@@ -1,3 +1,4 @@
+import type { Product } from "@leeway/contract/products";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
@@ -5,13 +6,14 @@ import { useStore } from "zustand";
 import { StackPage } from "@/components/common/page";
 import { ModuleIllustration } from "@/components/illustrations/module-illustration";
 import { ModuleList } from "@/components/pairing/module-list";
+import { OutboardSection } from "@/components/pairing/outboard-section";
 import { ScanProblemState } from "@/components/pairing/scan-problem-state";
 import { useServices, useStores } from "@/composition/app-context";
 import { ActionButton, AppText, CodeField, EmptyState, playLightHaptic, useColors } from "@/design-system";
 import { getLinkFailureReason } from "@/domain/module/link-error";
 import type { DiscoveredModule } from "@/domain/ports/module-link";
 import { t } from "@/i18n";
-import { OutboardSection } from "@/screens/pairing/outboard-section";
+import { AddOutboardSheet } from "@/screens/pairing/add-outboard-sheet";
 import { useModuleScan } from "@/screens/pairing/use-module-scan";
 import { listOutboards } from "@/stores/product-store";
 
@@ -20,6 +22,17 @@ const PAIRING_CODE_LENGTH = 6;
 function describePairingError(error: unknown): string {
   const reason = getLinkFailureReason(error);
   return t(`pairing.errors.${reason === "wrongCode" || reason === "pairingLocked" ? reason : "failed"}`);
+}
+
+/** While the button is disabled, its label names the first missing input. */
+function getSubmitLabel(
+  outboard: Product | undefined,
+  module: DiscoveredModule | undefined,
+  isCodeComplete: boolean,
+): string {
+  if (!outboard) return t("pairing.missing.outboard");
+  if (!module) return t("pairing.missing.module");
+  return isCodeComplete ? t("pairing.submit", { model: outboard.model }) : t("pairing.missing.code");
 }
 
 export function PairingForm({ initialProductId }: { initialProductId: string | undefined }): ReactElement {
@@ -33,6 +46,7 @@ export function PairingForm({ initialProductId }: { initialProductId: string | u
   const [productId, setProductId] = useState(initialProductId);
   const [module, setModule] = useState<DiscoveredModule>();
   const [code, setCode] = useState("");
+  const [isAddingOutboard, setIsAddingOutboard] = useState(false);
   const outboard =
     outboards.find(({ id }) => id === productId) ??
     outboards.find((other) => !pairedOutboards.includes(other));
@@ -52,7 +66,13 @@ export function PairingForm({ initialProductId }: { initialProductId: string | u
     if (pairing.isError) pairing.reset();
   }
 
-  if (scan.problem) {
+  function selectModule(selectedModule: DiscoveredModule): void {
+    setModule(selectedModule);
+    if (pairing.isError) pairing.reset();
+  }
+
+  // These two states replace the form, so they wait for an open sheet, which may hold typed text.
+  if (scan.problem && !isAddingOutboard) {
     return (
       <StackPage title={t("pairing.title")}>
         <ScanProblemState
@@ -63,7 +83,7 @@ export function PairingForm({ initialProductId }: { initialProductId: string | u
       </StackPage>
     );
   }
-  if (scan.hasTimedOut && scan.modules.length === 0) {
+  if (scan.hasTimedOut && scan.modules.length === 0 && !isAddingOutboard) {
     return (
       <StackPage title={t("pairing.title")}>
         <EmptyState
@@ -80,17 +100,14 @@ export function PairingForm({ initialProductId }: { initialProductId: string | u
     );
   }
 
-  const choice =
-    outboard && module && code.length === PAIRING_CODE_LENGTH ? { productId: outboard.id, module } : null;
-  const submitLabel = outboard
-    ? t("pairing.submitWithModel", { model: outboard.model })
-    : t("pairing.submit");
+  const isCodeComplete = code.length === PAIRING_CODE_LENGTH;
+  const choice = outboard && module && isCodeComplete ? { productId: outboard.id, module } : null;
   return (
     <StackPage
       title={t("pairing.title")}
       footer={
         <ActionButton
-          label={submitLabel}
+          label={getSubmitLabel(outboard, module, isCodeComplete)}
           isDisabled={!choice}
           isBusy={pairing.isPending}
           onPress={() => choice && pairing.mutate(choice)}
@@ -98,9 +115,17 @@ export function PairingForm({ initialProductId }: { initialProductId: string | u
       }
     >
       <AppText color={colors.foregroundSecondary}>{t("pairing.introduction")}</AppText>
-      <OutboardSection outboards={outboards} selectedId={outboard?.id} onSelect={setProductId} />
-      <ModuleList modules={scan.modules} selectedBleId={module?.bleId} onSelect={setModule} />
+      <OutboardSection
+        outboards={outboards}
+        selectedId={outboard?.id}
+        onSelect={setProductId}
+        onAdd={() => setIsAddingOutboard(true)}
+      />
+      <ModuleList modules={scan.modules} selectedBleId={module?.bleId} onSelect={selectModule} />
       <CodeField
+        // Choosing a module remounts the field with the focus, which scrolls it into view.
+        key={module?.bleId}
+        autoFocus={module !== undefined}
         label={t("pairing.codeLabel")}
         hint={t("pairing.codeHint")}
         error={pairing.error && describePairingError(pairing.error)}
@@ -109,6 +134,9 @@ export function PairingForm({ initialProductId }: { initialProductId: string | u
         autoComplete="off"
         onChange={changeCode}
       />
+      {isAddingOutboard && (
+        <AddOutboardSheet onAdded={setProductId} onClose={() => setIsAddingOutboard(false)} />
+      )}
     </StackPage>
   );
 }

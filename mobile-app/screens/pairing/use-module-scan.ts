@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import type { ScanProblem } from "@/components/pairing/scan-problem-state";
 import { useServices, useStores } from "@/composition/app-context";
@@ -15,43 +16,49 @@ interface ModuleScan {
   retry(): void;
 }
 
+function getScanProblem(error: unknown): ScanProblem {
+  return BLUETOOTH_PROBLEMS.find((reason) => reason === getLinkFailureReason(error)) ?? "scanFailed";
+}
+
 export function useModuleScan(): ModuleScan {
   const { moduleLink } = useServices();
   const { systemStatus } = useStores();
+  const isFocused = useIsFocused();
   const [status, setStatus] = useState<BluetoothState | ScanProblem | "checking">("checking");
   const [modulesById, setModulesById] = useState<ReadonlyMap<string, DiscoveredModule>>(new Map());
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useEffect(() => {
-    const checkAccess = (): void => void moduleLink.requestAccess().then(setStatus);
-    checkAccess();
-    const unsubscribes = [moduleLink.onBluetoothState(setStatus), systemStatus.onForeground(checkAccess)];
+    void moduleLink.requestAccess().catch(getScanProblem).then(setStatus);
+    const unsubscribes = [
+      moduleLink.onBluetoothState(setStatus),
+      // Android's permission prompt puts the app in the background, so a request here would repeat without end.
+      // A scan reports a remaining problem without a prompt.
+      systemStatus.onForeground(() => setStatus((current) => (current === "checking" ? current : "ready"))),
+    ];
     return () => {
       for (const unsubscribe of unsubscribes) unsubscribe();
     };
   }, [moduleLink, systemStatus]);
 
   useEffect(() => {
-    if (status !== "ready") return;
+    if (status !== "ready" || !isFocused) return;
     const timer = setTimeout(() => setHasTimedOut(true), NOT_FOUND_DELAY_MS);
     const stopScan = moduleLink.scan(
       (module) => setModulesById((modules) => new Map(modules).set(module.bleId, module)),
-      (error) =>
-        setStatus(
-          BLUETOOTH_PROBLEMS.find((reason) => reason === getLinkFailureReason(error)) ?? "scanFailed",
-        ),
+      (error) => setStatus(getScanProblem(error)),
     );
     return () => {
       clearTimeout(timer);
       setHasTimedOut(false);
       stopScan();
     };
-  }, [moduleLink, status]);
+  }, [moduleLink, status, isFocused]);
 
   return {
     problem: status === "ready" || status === "checking" ? null : status,
     modules: [...modulesById.values()],
     hasTimedOut,
-    retry: () => void moduleLink.requestAccess().then(setStatus),
+    retry: () => setStatus("ready"),
   };
 }

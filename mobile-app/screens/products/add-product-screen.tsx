@@ -1,6 +1,7 @@
 import { CATALOG } from "@leeway/contract/catalog";
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
 import { StackPage } from "@/components/common/page";
 import { useSnackbar } from "@/design-system";
 import { t } from "@/i18n";
@@ -9,13 +10,33 @@ import { useProductForm } from "@/screens/products/use-product-form";
 export function AddProductScreen(): ReactElement {
   const navigation = useNavigation();
   const showMessage = useSnackbar();
-  const { fields, submitButton } = useProductForm(CATALOG, ({ model }) => {
+  const [isAdded, setIsAdded] = useState(false);
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const { fields, submitButton, hasTypedText } = useProductForm(CATALOG, ({ model }) => {
     showMessage(t("products.added", { model }));
-    navigation.goBack();
+    setIsAdded(true);
   });
+
+  usePreventRemove(hasTypedText && !isAdded, ({ data }) => setLeaveAction(data.action));
+  // An effect, so that `usePreventRemove` is already off when the screen closes.
+  useEffect(() => {
+    if (isAdded) navigation.goBack();
+  }, [isAdded, navigation]);
+
   return (
     <StackPage title={t("products.addTitle")} footer={submitButton}>
       {fields}
+      {leaveAction && (
+        <ConfirmationSheet
+          title={t("common.discardText.title")}
+          message={t("products.discardMessage")}
+          confirmLabel={t("common.discardText.discard")}
+          cancelLabel={t("common.discardText.keep")}
+          isDestructive
+          onConfirm={() => navigation.dispatch(leaveAction)}
+          onClose={() => setLeaveAction(null)}
+        />
+      )}
     </StackPage>
   );
 }

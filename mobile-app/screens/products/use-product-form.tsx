@@ -4,12 +4,21 @@ import { type ReactElement, useState } from "react";
 import { describeError } from "@/components/common/describe-error";
 import { describeModel, PRODUCT_ICONS } from "@/components/products/product-appearance";
 import { useStores } from "@/composition/app-context";
-import { ActionButton, ListGroup, ListRow, playLightHaptic, SectionLabel, TextField } from "@/design-system";
+import {
+  ActionButton,
+  FieldMessage,
+  ListGroup,
+  ListRow,
+  playLightHaptic,
+  SectionLabel,
+  TextField,
+} from "@/design-system";
 import { t } from "@/i18n";
 
 interface ProductForm {
   fields: ReactElement;
   submitButton: ReactElement;
+  hasTypedText: boolean;
 }
 
 /** The form in two parts, because a screen pins the button to its footer and a sheet does not. */
@@ -21,6 +30,7 @@ export function useProductForm(
   const [model, setModel] = useState<string | null>(null);
   const [serial, setSerial] = useState("");
   const [error, setError] = useState<string | null>(null);
+  const [serialErrorCount, setSerialErrorCount] = useState(0);
 
   function addProduct(): void {
     try {
@@ -28,6 +38,7 @@ export function useProductForm(
       playLightHaptic();
     } catch (cause) {
       setError(describeError(cause));
+      if (model !== null) setSerialErrorCount(serialErrorCount + 1);
     }
   }
 
@@ -40,10 +51,13 @@ export function useProductForm(
   const fields = (
     <>
       <TextField
+        // An error remounts the field with the focus, which scrolls it into view.
+        key={serialErrorCount}
+        autoFocus={serialErrorCount > 0}
         label={t("products.serialLabel")}
         placeholder={t("products.serialPlaceholder")}
         hint={t("products.serialHint")}
-        error={error}
+        error={model === null ? null : error}
         value={serial}
         autoCapitalize="characters"
         autoCorrect={false}
@@ -51,6 +65,7 @@ export function useProductForm(
         onChangeText={(text) => changeForm(model, text)}
       />
       <SectionLabel>{t("products.model")}</SectionLabel>
+      <FieldMessage error={model === null ? error : null} />
       <ListGroup>
         {models.map((entry) => (
           <ListRow
@@ -65,5 +80,6 @@ export function useProductForm(
       </ListGroup>
     </>
   );
-  return { fields, submitButton: <ActionButton label={t("products.add")} onPress={addProduct} /> };
+  const submitButton = <ActionButton label={t("products.add")} onPress={addProduct} />;
+  return { fields, submitButton, hasTypedText: serial.trim() !== "" };
 }
