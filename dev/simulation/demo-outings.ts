@@ -28,13 +28,13 @@ function simulateRoundTrip(
   plan: (typeof PLANS)[number],
   productId: string,
   id: string,
-  nowMs: number,
+  seasonEndMs: number,
 ): Outing | null {
   const boat = createSimulatedBoat(
     SIMULATED_MODEL.table.map((row) => ({ ...row, speedKmh: row.speedKmh * plan.speedRatio })),
   );
   const playback = createPlayback(buildSimulatedContext({ productId, createId: () => id }));
-  let timeMs = new Date(nowMs - plan.ageDays * 24 * MS_PER_HOUR).setHours(DEPARTURE_HOUR);
+  let timeMs = new Date(seasonEndMs - plan.ageDays * 24 * MS_PER_HOUR).setHours(DEPARTURE_HOUR);
   const advance = (alarmCodes: readonly string[]): void => {
     playback.playSample(readBoat(boat, timeMs, alarmCodes));
     boat.step(SAMPLE_INTERVAL_S);
@@ -50,11 +50,18 @@ function simulateRoundTrip(
   return playback.endOuting();
 }
 
+/** In January the outings lead up to New Year, so that they fall into one season. */
+function getSeasonEndMs(nowMs: number): number {
+  const now = new Date(nowMs);
+  return now.getMonth() === 0 ? new Date(now.getFullYear(), 0, 1).getTime() : nowMs;
+}
+
 /** Finished round trips from the weeks before `nowMs`, oldest first; enough for a fit. */
 export function buildDemoOutings(
   productId: string,
   createId: (index: number) => string,
   nowMs: number,
 ): Outing[] {
-  return PLANS.flatMap((plan, index) => simulateRoundTrip(plan, productId, createId(index), nowMs) ?? []);
+  const endMs = getSeasonEndMs(nowMs);
+  return PLANS.flatMap((plan, index) => simulateRoundTrip(plan, productId, createId(index), endMs) ?? []);
 }

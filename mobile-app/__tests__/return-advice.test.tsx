@@ -92,6 +92,17 @@ describe("the Dashboard card", () => {
     ]);
   });
 
+  it.each(["112", "911"])("offers to call %s", async (number) => {
+    const phone = await renderDownstream();
+    phone.boat.setBatteryPct(12);
+    await driveBoat(phone, 2);
+
+    await press("Get help");
+    await press(`Call ${number}`);
+
+    expect(phone.device.openedUrls).toEqual([`tel:${number}`]);
+  });
+
   it("says that it needs live data, and no longer that there is enough", async () => {
     const phone = await renderDownstream();
 

@@ -1,5 +1,5 @@
 import type { Advice } from "@/domain/return/advice";
-import type { ReturnFigures } from "@/domain/return/return-estimate";
+import { ARRIVAL_DISTANCE_KM, type ReturnFigures } from "@/domain/return/return-estimate";
 import { MS_PER_MINUTE } from "@/domain/units/conversions";
 import type { Formatter } from "@/domain/units/formatter";
 import { t } from "@/i18n";
@@ -8,15 +8,30 @@ function describeTimeUntilTurn(minutesUntilTurn: number, formatter: Formatter): 
   return formatter.formatInterval(Math.max(1, minutesUntilTurn) * MS_PER_MINUTE);
 }
 
+function describeDistance({ basis, distanceKm }: ReturnFigures, formatter: Formatter): string {
+  if (distanceKm < ARRIVAL_DISTANCE_KM) return t("returnAdvice.distance.near");
+  return t(`returnAdvice.distance.${basis}`, { distance: formatter.formatDistance(distanceKm).text });
+}
+
 /** The same words on the Dashboard card and in a notification. */
 export function getAdviceWording(
   advice: Advice,
   figures: ReturnFigures,
   formatter: Formatter,
 ): { title: string; detail: string } {
-  const distance = t(`returnAdvice.distance.${figures.basis}`, {
-    distance: formatter.formatDistance(figures.distanceKm).text,
-  });
+  const distance = describeDistance(figures, formatter);
+  if (advice.kind === "enough" && figures.longTrack) {
+    const { distanceKm, isDownstream } = figures.longTrack;
+    return {
+      title: t("returnAdvice.advice.directOnly.title"),
+      detail: isDownstream
+        ? t("returnAdvice.advice.directOnly.downstream", { distance })
+        : t("returnAdvice.advice.directOnly.detail", {
+            distance,
+            trackDistance: formatter.formatDistance(distanceKm).text,
+          }),
+    };
+  }
   if (advice.kind === "enough") {
     const level = formatter.formatEnergy(figures.remainingKWh - figures.requiredKWh).text;
     const detail =

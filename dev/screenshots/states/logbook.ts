@@ -35,10 +35,30 @@ async function openCurve(app: AppDriver): Promise<void> {
     .evaluate((legend) => legend.scrollIntoView({ block: "center" }));
 }
 
+async function signInWithoutOutings(app: AppDriver): Promise<void> {
+  await app.signIn();
+  await app.page.evaluate(() => {
+    const { logbook, sync } = preview.stores;
+    for (const id of logbook.getState().keys()) logbook.remove(id);
+    return sync.synchronize();
+  });
+}
+
 const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
   async empty(app) {
     await app.continueAsGuest();
     await app.navigate("Logbook");
+  },
+  async loading(app) {
+    await signInWithoutOutings(app);
+    app.backend.fakeApi.switches.delayMs = 9_000;
+    await app.navigate("Logbook");
+  },
+  async "empty-offline"(app) {
+    await signInWithoutOutings(app);
+    await app.setOnline(false);
+    await app.navigate("Logbook");
+    await app.waitForText("No outings on this phone");
   },
   async list(app) {
     await app.signIn();

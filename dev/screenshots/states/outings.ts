@@ -1,3 +1,5 @@
+import { getBearingDeg, getDestination } from "@/domain/geo/geodesy";
+import { HOME_HARBOUR } from "../../simulation/lake";
 import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 async function startDownstreamOuting(app: AppDriver): Promise<void> {
@@ -32,6 +34,21 @@ async function openReasoning(app: AppDriver): Promise<void> {
   await app.navigate("ReturnAdvice");
 }
 
+/** Adds a bend that leaves the track and heads for the harbour. Its later timestamps override the simulated GPS. */
+async function followBend(app: AppDriver): Promise<void> {
+  await startDownstreamOuting(app);
+  await app.page.evaluate(() => preview.stores.tracking.start());
+  await setSpareEnergy(app, 0.3);
+  let position = await app.page.evaluate(() => preview.boat.getPosition());
+  const positions = Array.from({ length: 70 }, (_, index) => {
+    const courseDeg = getBearingDeg(position, HOME_HARBOUR) - (index < 14 ? 90 : 0);
+    const timestampMs = position.timestampMs + 15_000;
+    position = { ...position, ...getDestination(position, 0.045, courseDeg), courseDeg, timestampMs };
+    return position;
+  });
+  await app.page.evaluate((batch) => preview.stores.recording.addPositions(batch), positions);
+}
+
 function setLocationPermission(app: AppDriver, status: "undetermined" | "denied"): Promise<void> {
   return app.page.evaluate((value) => {
     preview.phone?.device.permissions.location.setStatus(value);
@@ -60,6 +77,10 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
   "card-turn-now": (app) => showAdvice(app, 0.17, /Turn back now/),
   "card-slow-down": (app) => showAdvice(app, -0.2, /Slow to/),
   "card-not-enough": (app) => showAdvice(app, -1.6, /Nearest ramp/),
+  async "card-direct-only"(app) {
+    await followBend(app);
+    await app.waitForText("along your track");
+  },
   async "card-low-at-return-point"(app) {
     await app.connect({ batteryPct: 8, throttlePct: 10 });
     await app.waitForText("Too little battery to go out");
@@ -157,6 +178,12 @@ const CLOCK_PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await silenceGps(app);
     await app.page.clock.runFor(32_000);
     await app.waitForText("Waiting for your phone's position");
+  },
+  async "reasoning-river-bend"(app) {
+    await followBend(app);
+    await app.navigate("ReturnAdvice");
+    await app.page.clock.runFor(55_000);
+    await app.waitForText("may be a river bend");
   },
   async "reasoning-heading-back"(app) {
     await openReasoning(app);

@@ -31,7 +31,7 @@ export function SeasonCard({ season, earlierYear, laterYear, onYearChange }: Sea
           <MetricValue size="large" {...formatter.formatRange(season.distanceKm)} />
         </View>
         {(earlierYear ?? laterYear) !== undefined && (
-          <>
+          <View style={styles.steppers}>
             <RoundButton
               icon="chevron-left"
               label={t("logbook.season.earlier")}
@@ -44,7 +44,7 @@ export function SeasonCard({ season, earlierYear, laterYear, onYearChange }: Sea
               isDisabled={laterYear === undefined}
               onPress={() => onYearChange(laterYear)}
             />
-          </>
+          </View>
         )}
       </View>
       <View style={styles.figures}>
@@ -63,7 +63,14 @@ export function SeasonCard({ season, earlierYear, laterYear, onYearChange }: Sea
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.m },
-  header: { flexDirection: "row", alignItems: "center", gap: 6 },
-  total: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACE.s,
+  },
+  total: { maxWidth: "100%" },
+  steppers: { flexDirection: "row", gap: 6 },
   figures: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACE.s },
 });

@@ -1,14 +1,20 @@
 import type { NoticeProps } from "@/design-system";
-import type { AdviceLevel } from "@/domain/return/advice";
-import type { ReturnEstimate } from "@/domain/return/return-estimate";
+import type { Advice, AdviceLevel } from "@/domain/return/advice";
+import {
+  ARRIVAL_DISTANCE_KM,
+  type ReturnEstimate,
+  type ReturnFigures,
+} from "@/domain/return/return-estimate";
 import type { Formatter } from "@/domain/units/formatter";
 import { t } from "@/i18n";
 import { getAdviceWording } from "@/i18n/advice-wording";
 
 export type AdviceViewModel = Pick<NoticeProps, "tone" | "icon" | "title" | "detail">;
 
+type Appearance = Pick<NoticeProps, "tone" | "icon">;
+
 /** Each level has an icon of its own, because the night theme has one colour. */
-const APPEARANCES: Record<AdviceLevel, Pick<NoticeProps, "tone" | "icon">> = {
+const APPEARANCES: Record<AdviceLevel, Appearance> = {
   enough: { tone: "energy", icon: "u-turn-left" },
   "turn-soon": { tone: "warning", icon: "timer" },
   "turn-now": { tone: "warning", icon: "warning" },
@@ -16,11 +22,17 @@ const APPEARANCES: Record<AdviceLevel, Pick<NoticeProps, "tone" | "icon">> = {
   "not-enough": { tone: "critical", icon: "error" },
 };
 
+function getAppearance({ kind }: Advice, { longTrack }: ReturnFigures): Appearance {
+  if (kind !== "enough" || !longTrack) return APPEARANCES[kind];
+  return { tone: longTrack.isDownstream ? "warning" : "water", icon: "alt-route" };
+}
+
 function describeMissingInput(
   { missing, distanceKm }: Extract<ReturnEstimate, { status: "unavailable" }>,
   formatter: Formatter,
 ): string {
-  if (distanceKm === null) return t(`returnAdvice.unavailable.${missing}`);
+  if (distanceKm === null || distanceKm < ARRIVAL_DISTANCE_KM)
+    return t(`returnAdvice.unavailable.${missing}`);
   return t("returnAdvice.unavailable.withDistance", { distance: formatter.formatDistance(distanceKm).text });
 }
 
@@ -43,7 +55,7 @@ export function buildAdviceViewModel(
   switch (estimate.status) {
     case "ready":
       return {
-        ...APPEARANCES[estimate.advice.kind],
+        ...getAppearance(estimate.advice, estimate.figures),
         ...getAdviceWording(estimate.advice, estimate.figures, formatter),
       };
     case "low-at-return-point":

@@ -1,6 +1,6 @@
 import type { GlyphName } from "@/design-system";
 import { LEARNING_FACTOR } from "@/domain/return/consumption";
-import type { ReturnFigures } from "@/domain/return/return-estimate";
+import { ARRIVAL_DISTANCE_KM, type ReturnFigures } from "@/domain/return/return-estimate";
 import type { Formatter } from "@/domain/units/formatter";
 import { t } from "@/i18n";
 
@@ -11,6 +11,14 @@ export interface Reason {
   icon: GlyphName;
   title: string;
   detail: string;
+}
+
+function describeRoute({ basis, hasGaps, longTrack }: ReturnFigures, formatter: Formatter): string {
+  if (basis === "track") return t(`returnAdvice.reasons.track.${hasGaps ? "gaps" : "detail"}`);
+  if (!longTrack) return t("returnAdvice.reasons.direct.detail");
+  return t("returnAdvice.reasons.direct.longTrack", {
+    distance: formatter.formatDistance(longTrack.distanceKm).text,
+  });
 }
 
 function describeDrift(
@@ -42,16 +50,16 @@ function describeDrift(
 
 /** The steps from the distance to the energy, in plain words. */
 export function buildReasons(figures: ReturnFigures, formatter: Formatter): Reason[] {
-  const { basis, hasGaps, isLearning } = figures;
+  const { basis, distanceKm, isLearning } = figures;
   const { formatDistance, formatEnergy, formatPower, formatSpeed } = formatter;
   return [
     {
       icon: basis === "track" ? "route" : "straighten",
-      title: t(`returnAdvice.reasons.${basis}.title`, { distance: formatDistance(figures.distanceKm).text }),
-      detail:
-        basis === "track" && hasGaps
-          ? t("returnAdvice.reasons.track.gaps")
-          : t(`returnAdvice.reasons.${basis}.detail`),
+      title:
+        distanceKm < ARRIVAL_DISTANCE_KM
+          ? t("returnAdvice.distance.near")
+          : t(`returnAdvice.reasons.${basis}.title`, { distance: formatDistance(distanceKm).text }),
+      detail: describeRoute(figures, formatter),
     },
     {
       icon: "speed",

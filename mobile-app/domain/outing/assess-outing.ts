@@ -1,5 +1,6 @@
 import type { Position } from "../geo/position";
 import { type AdviceMemory, isEscalation } from "../return/advice";
+import type { LongTrack } from "../return/long-track";
 import { estimateReturn, type ReturnEstimate } from "../return/return-estimate";
 import { getReturnDistanceKm } from "../return/return-route";
 import type { Readings } from "../telemetry/readings";
@@ -13,6 +14,19 @@ import {
   type RecorderUpdate,
 } from "./recorder-state";
 
+/** A boat that barely stems a current adds no track point, so running time also renews the drift. */
+const REPLAN_INTERVAL_S = 30;
+
+interface EstimateSources {
+  position: Position | null;
+  remainingKWh: number | null;
+  previousLongTrack: LongTrack | null;
+}
+
+function getLongTrack(estimate: ReturnEstimate | null): LongTrack | null {
+  return estimate?.status === "ready" ? estimate.figures.longTrack : null;
+}
+
 function getRemainingKWh(readings: Readings | null, capacityKWh: number): number | null {
   if (!readings) return null;
   return (
@@ -22,7 +36,7 @@ function getRemainingKWh(readings: Readings | null, capacityKWh: number): number
 
 function buildEstimate(
   { summary, route, cruiseTracker, adviceMemory: memory }: ActiveOuting,
-  { position, remainingKWh }: { position: Position | null; remainingKWh: number | null },
+  { position, remainingKWh, previousLongTrack }: EstimateSources,
   { modelTable: table, batteryCapacityKWh: capacityKWh }: OutingContext,
   nowMs: number,
 ): { estimate: ReturnEstimate; memory: AdviceMemory } {
@@ -35,13 +49,22 @@ function buildEstimate(
     const distanceKm = getReturnDistanceKm(route, position);
     return { estimate: { status: "unavailable", missing: "live-data", distanceKm }, memory };
   }
-  const input = { route, table, cruise: cruiseTracker.cruise, position, remainingKWh, capacityKWh };
+  const input = {
+    route,
+    table,
+    cruise: cruiseTracker.cruise,
+    position,
+    remainingKWh,
+    capacityKWh,
+    previousLongTrack,
+  };
   return estimateReturn(input, memory, nowMs);
 }
 
-function isRouteOutdated({ route, summary, nodes }: ActiveOuting, context: OutingContext): boolean {
-  if (route) return route.model !== context.speedPowerModel;
-  return summary.returnPoint.kind === "point" && nodes.length > 0;
+function isRouteOutdated({ route, summary, nodes, legRun }: ActiveOuting, context: OutingContext): boolean {
+  if (!route) return summary.returnPoint.kind === "point" && nodes.length > 0;
+  const unplannedS = (legRun?.durationS ?? 0) - route.legRunDurationS;
+  return route.model !== context.speedPowerModel || unplannedS >= REPLAN_INTERVAL_S;
 }
 
 /** Brings the estimate up to date, and reports an escalation or a lost signal once. */
@@ -52,7 +75,9 @@ export function assessOuting(state: RecorderState, context: OutingContext, nowMs
     : state.outing;
   const position = getLivePosition(state, nowMs);
   const remainingKWh = getRemainingKWh(getLiveReadings(state, nowMs), context.batteryCapacityKWh);
-  const { estimate, memory } = buildEstimate(outing, { position, remainingKWh }, context, nowMs);
+  const previousLongTrack = getLongTrack(state.estimate);
+  const sources = { position, remainingKWh, previousLongTrack };
+  const { estimate, memory } = buildEstimate(outing, sources, context, nowMs);
 
   const events: RecorderEvent[] = [];
   if (state.hadLiveData && remainingKWh === null) events.push({ kind: "link-lost" });
@@ -60,6 +85,8 @@ export function assessOuting(state: RecorderState, context: OutingContext, nowMs
   if (estimate.status === "ready" && isEscalation(outing.adviceMemory.level, memory.level)) {
     events.push({ kind: "advice-escalated", advice: estimate.advice });
   }
+  if (getLongTrack(estimate)?.isDownstream && !previousLongTrack?.isDownstream)
+    events.push({ kind: "river-bend" });
   return {
     state: {
       ...state,

@@ -31,8 +31,13 @@ export function createCruiseTracker(cruise: WindowMeans, hasEverSettled: boolean
   return { cruise, hasEverSettled, setting: null, unsettledDurationS: 0, window: [] };
 }
 
-export function isSettled({ setting }: Pick<CruiseTracker, "setting">): boolean {
+function isSettled({ setting }: Pick<CruiseTracker, "setting">): boolean {
   return setting !== null && setting.durationS >= SETTLING_DURATION_S;
+}
+
+/** False while idle, and in the seconds of speeding up and slowing down. */
+export function isCruising(tracker: Pick<CruiseTracker, "setting" | "unsettledDurationS">): boolean {
+  return isSettled(tracker) || tracker.unsettledDurationS >= MAX_UNSETTLED_DURATION_S;
 }
 
 /** `frame` is null while idle. */
@@ -50,10 +55,9 @@ export function updateCruise(
   const isNowSettled = isSettled({ setting });
   const window = addToWindow(isNowSettled && !isSettled(tracker) ? [] : tracker.window, frame, nowMs);
   const unsettledDurationS = isNowSettled ? 0 : tracker.unsettledDurationS + frame.durationS;
-  const isCruising =
-    isNowSettled || !tracker.hasEverSettled || unsettledDurationS >= MAX_UNSETTLED_DURATION_S;
+  const shouldUpdate = !tracker.hasEverSettled || isCruising({ setting, unsettledDurationS });
   return {
-    cruise: isCruising ? getWindowMeans(window) : tracker.cruise,
+    cruise: shouldUpdate ? getWindowMeans(window) : tracker.cruise,
     hasEverSettled: tracker.hasEverSettled || isNowSettled,
     setting,
     unsettledDurationS,

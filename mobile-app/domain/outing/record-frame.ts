@@ -4,7 +4,7 @@ import { interpolateRow } from "../catalog/model-table";
 import type { SteadyRun } from "../return/track-graph";
 import type { Readings } from "../telemetry/readings";
 import type { ActiveOuting } from "./active-outing";
-import { isSettled, type PoweredFrame, updateCruise } from "./cruise";
+import { isCruising, type PoweredFrame, updateCruise } from "./cruise";
 
 const SECONDS_PER_HOUR = 3_600;
 /** Frames further apart than this are not integrated; the battery's own count bridges the gap. */
@@ -72,7 +72,7 @@ export function recordFrame(
   return {
     ...outing,
     cruiseTracker,
-    legRun: frame && isSettled(cruiseTracker) ? extendRun(outing.legRun, frame) : outing.legRun,
+    legRun: frame && isCruising(cruiseTracker) ? extendRun(outing.legRun, frame) : outing.legRun,
     summary: {
       ...summary,
       lastFrameAtMs: nowMs,

@@ -41,6 +41,8 @@ export type RecorderEvent =
   /** `outing` is null for a manoeuvre at the berth, which is not worth a logbook entry. */
   | { kind: "outing-ended"; outing: Outing | null }
   | { kind: "advice-escalated"; advice: Advice }
+  /** The advice relies on a direct line, the track no longer fits, and the current suggests a river. */
+  | { kind: "river-bend" }
   | { kind: "link-lost" }
   | { kind: "position-lost" }
   /** The boat is moving without live data, so the reconnection cycle should start again. */

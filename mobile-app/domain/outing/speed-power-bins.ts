@@ -16,7 +16,7 @@ function listLegs(nodes: readonly TrackNode[]): SpeedPowerBin[] {
   });
   return nodes.flatMap(({ legRun }, index) => {
     const courseDeg = coursesDeg[index] ?? null;
-    if (!legRun || courseDeg === null) return [];
+    if (!legRun?.powerKW || courseDeg === null) return [];
     if (Math.abs(getAngleDifferenceDeg(coursesDeg[index - 1] ?? courseDeg, courseDeg)) > MAX_TURN_DEG)
       return [];
     const sector = Math.round((courseDeg / 360) * COURSE_SECTOR_COUNT) % COURSE_SECTOR_COUNT;

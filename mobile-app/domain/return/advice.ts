@@ -4,7 +4,7 @@ import type { SpeedOption, SpeedSearch } from "./consumption";
 const TURN_SOON_MINUTES = 10;
 const TURN_NOW_MINUTES = 2;
 /** A warning is lowered only when it would stay lowered with this much less of the capacity... */
-const RECOVERY_MARGIN_RATIO = 0.02;
+export const RECOVERY_MARGIN_RATIO = 0.02;
 /** ...for this long. */
 const RECOVERY_DURATION_MS = 30_000;
 

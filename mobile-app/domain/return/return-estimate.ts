@@ -10,13 +10,14 @@ import {
   searchSpeeds,
 } from "./consumption";
 import type { ReturnDrift } from "./drift";
+import { findLongTrack, type LongTrack } from "./long-track";
 import { getReturnDistanceKm, type ReturnRoute } from "./return-route";
 import { sumBy } from "./statistics";
 
 /** The share of the battery's capacity that the advice keeps for arrival. */
 const RESERVE_RATIO = 0.1;
 /** Within this distance a low battery is no reason to turn, slow down or call for help. */
-const ARRIVAL_DISTANCE_KM = 0.1;
+export const ARRIVAL_DISTANCE_KM = 0.1;
 
 /** The figures behind the advice. */
 export interface ReturnFigures {
@@ -24,6 +25,7 @@ export interface ReturnFigures {
   basis: ReturnRoute["basis"];
   /** Part of the way along the track is a straight bridge. */
   hasGaps: boolean;
+  longTrack: LongTrack | null;
   isHeadingBack: boolean;
   /** The best estimate. */
   returnKWh: number;
@@ -58,6 +60,7 @@ interface EstimateInput {
   position: Coordinate;
   remainingKWh: number;
   capacityKWh: number;
+  previousLongTrack: LongTrack | null;
 }
 
 export function estimateReturn(
@@ -69,32 +72,35 @@ export function estimateReturn(
   const distanceKm = getReturnDistanceKm(route, input.position);
   const consumption = createConsumptionBasis(route, input.table, cruise);
   const present = evaluatePower(consumption, cruise.powerKW);
+  const waterSpeedKmh = getWaterSpeedKmh(consumption, cruise.powerKW);
+  const budget = {
+    distanceKm,
+    remainingKWh,
+    reserveKWh: RESERVE_RATIO * capacityKWh,
+    capacityKWh,
+    isHeadingBack: route.progress.heading !== "away",
+    speedKmh: cruise.speedKmh ?? waterSpeedKmh,
+    present,
+    isTooSlow: isTooSlow(consumption, present),
+    searchSpeeds: () => searchSpeeds(consumption),
+  };
   const figures = {
     distanceKm,
     basis: route.basis,
     hasGaps: route.hasGaps,
-    isHeadingBack: route.progress.heading !== "away",
+    longTrack:
+      distanceKm < ARRIVAL_DISTANCE_KM ? null : findLongTrack(consumption, budget, input.previousLongTrack),
+    isHeadingBack: budget.isHeadingBack,
     returnKWh: distanceKm * present.expectedKWhPerKm,
     requiredKWh: distanceKm * present.requiredKWhPerKm,
     remainingKWh,
-    reserveKWh: RESERVE_RATIO * capacityKWh,
+    reserveKWh: budget.reserveKWh,
     powerKW: cruise.powerKW,
-    waterSpeedKmh: getWaterSpeedKmh(consumption, cruise.powerKW),
+    waterSpeedKmh,
     isLearning: route.model === null,
     expectedDriftKmh: sumBy(route.drift.sections, (section) => section.share * section.expectedKmh),
     adverseDriftKmh: sumBy(route.drift.sections, (section) => section.share * section.adverseKmh),
     driftSource: route.drift.source,
-  };
-  const budget = {
-    distanceKm,
-    remainingKWh,
-    reserveKWh: figures.reserveKWh,
-    capacityKWh,
-    isHeadingBack: figures.isHeadingBack,
-    speedKmh: cruise.speedKmh ?? figures.waterSpeedKmh,
-    present,
-    isTooSlow: isTooSlow(consumption, present),
-    searchSpeeds: () => searchSpeeds(consumption),
   };
   const decision = decideAdvice(budget, memory, nowMs);
   if (distanceKm < ARRIVAL_DISTANCE_KM && decision.advice.kind !== "enough") {

@@ -1,11 +1,17 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import { getDistanceKm } from "../geo/geodesy";
 import type { PathPoint } from "../track/track";
-import { estimateReturnDrift, NO_DRIFT, type ReturnDrift } from "./drift";
+import {
+  estimateReturnDrift,
+  estimateTrackDrift,
+  NO_DRIFT,
+  type ReturnDrift,
+  type TrackDrift,
+} from "./drift";
 import { type Progress, updateProgress } from "./progress";
 import { findReturnPath } from "./return-path";
 import type { SpeedPowerModel } from "./speed-power-model";
-import type { TrackNode } from "./track-graph";
+import type { SteadyRun, TrackNode } from "./track-graph";
 
 /** The part of the estimate that depends on the whole track. It changes per track point, not per frame. */
 export interface ReturnRoute {
@@ -17,20 +23,30 @@ export interface ReturnRoute {
   hasGaps: boolean;
   returnPoint: Coordinate;
   drift: ReturnDrift;
+  /** The alternative to the direct line while the boat is closing by a new route; otherwise null. */
+  alongTrack: TrackDrift | null;
+  /** How much running since the last track point `drift` includes. */
+  legRunDurationS: number;
   progress: Progress;
-  nodes: readonly TrackNode[];
   model: SpeedPowerModel | null;
 }
 
 interface RouteInput {
   nodes: readonly TrackNode[];
+  legRun: SteadyRun | null;
   returnPoint: Coordinate;
   model: SpeedPowerModel | null;
   progress: Progress;
   hasNewNode: boolean;
 }
 
-export function planReturnRoute({ nodes, returnPoint, model, ...input }: RouteInput): ReturnRoute | null {
+export function planReturnRoute({
+  nodes,
+  legRun,
+  returnPoint,
+  model,
+  ...input
+}: RouteInput): ReturnRoute | null {
   const path = findReturnPath(nodes, returnPoint);
   const last = nodes.at(-1);
   if (!path || !last) return null;
@@ -42,15 +58,19 @@ export function planReturnRoute({ nodes, returnPoint, model, ...input }: RouteIn
   const progress = input.hasNewNode ? updateProgress(input.progress, distances) : input.progress;
   const hasGaps = path.points.some((point) => point.isAfterGap);
   const isSingleBridge = hasGaps && path.legs.length === 1;
+  const driftInput = { nodes, legRun, progress, returnLegs: path.legs };
+  const estimateAlongTrack = (): TrackDrift =>
+    model ? estimateTrackDrift(driftInput, model) : { drift: NO_DRIFT, isDownstream: false };
   return {
     hasGaps,
     basis: progress.heading === "closing" || isSingleBridge ? "direct" : "track",
     path: path.points,
     pathKm: path.distanceKm,
     returnPoint,
-    drift: model ? estimateReturnDrift(nodes, path.legs, progress, model) : NO_DRIFT,
+    drift: model ? estimateReturnDrift(driftInput, model) : NO_DRIFT,
+    alongTrack: progress.heading === "closing" && !isSingleBridge ? estimateAlongTrack() : null,
+    legRunDurationS: legRun?.durationS ?? 0,
     progress,
-    nodes,
     model,
   };
 }

@@ -5,14 +5,14 @@ import type { TrackPoint } from "../track/track";
 /** Two passes this close together are taken to be joined by water. */
 const JUNCTION_RADIUS_KM = 0.05;
 
-/** The means of the frames at a settled throttle. */
+/** The means of a stretch of cruising, or of drifting with `powerKW` 0. */
 export interface SteadyRun {
   durationS: number;
   powerKW: number;
   speedKmh: number;
 }
 
-/** A track point, the leg that led to it, and its place in the tree of shortest ways to the start. */
+/** A track point, the leg that led to it, and its position in the tree of shortest ways to the start. */
 export interface TrackNode {
   point: TrackPoint;
   legKm: number;

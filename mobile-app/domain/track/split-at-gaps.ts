@@ -1,4 +1,6 @@
 import type { Coordinate } from "@leeway/contract/fields";
+import { getPathLengthKm } from "../geo/geodesy";
+import { sumBy } from "../return/statistics";
 import type { PathPoint } from "./track";
 
 export interface PathSegment {
@@ -25,4 +27,8 @@ export function splitAtGaps(path: readonly PathPoint[]): PathSegment[] {
       });
   });
   return segments;
+}
+
+export function getRecordedLengthKm(path: readonly PathPoint[]): number {
+  return sumBy(splitAtGaps(path), ({ points, isGap }) => (isGap ? 0 : getPathLengthKm(points)));
 }

@@ -2,6 +2,8 @@ export const logbook = {
   title: "Logbook",
   empty: {
     title: "No outings yet",
+    localTitle: "No outings on this phone",
+    notLoaded: "Outings saved to your account have not loaded.",
     message: "Leeway records each outing by itself as soon as you are under way.",
     unpairedMessage: "Connect your outboard, and Leeway records each outing by itself.",
   },

@@ -1,11 +1,20 @@
 export const returnAdvice = {
   title: "The way back",
-  distance: { track: "{{distance}} back", direct: "{{distance}} in a direct line" },
+  distance: {
+    track: "{{distance}} back",
+    direct: "{{distance}} in a direct line",
+    near: "Close to your return point",
+  },
   advice: {
     enough: {
       title: "Enough to get back",
       outbound: "{{distance}} · turn around within {{time}}",
       inbound: "{{distance}} · you should arrive with {{level}}",
+    },
+    directOnly: {
+      title: "Enough only by the direct way",
+      detail: "{{distance}} · the {{trackDistance}} along your track are too far at this speed",
+      downstream: "{{distance}}, but this may be a river bend. If so, turn back now and slow down.",
     },
     turnSoon: { title: "Turn back soon", detail: "{{distance}} · turn around within {{time}}" },
     turnNow: { title: "Turn back now", detail: "{{distance}} · keep to {{speed}}, {{throttle}} throttle" },
@@ -56,9 +65,22 @@ export const returnAdvice = {
   help: {
     title: "Call for help early",
     message:
-      "Head for the nearest safe shore while you still have power, and anchor if you start to drift. In danger, call the emergency number or use VHF channel 16.",
+      "Head for the nearest safe shore while you have power. If you start to drift, anchor and put on life jackets. Your harbour or a towing service can fetch you.",
+    emergency: "In danger",
+    radio: {
+      title: "VHF channel 16",
+      subtitle: "Say “Pan-Pan”, or “Mayday” if a life is at risk, and give your position.",
+    },
+    signal: {
+      title: "Signal to other boats",
+      subtitle: "Slowly raise and lower both arms, again and again.",
+    },
+    phone: {
+      title: "Which number?",
+      subtitle: "911 in North America; 112 on most mobile networks elsewhere. Say that you are on the water.",
+    },
     position: "Your position at {{time}}",
-    call: "Emergency call {{number}}",
+    call: "Call {{number}}",
     share: "Send my position",
     shareText: "My boat is running out of battery and I need help. My position at {{time}}: {{position}}",
   },
@@ -80,6 +102,8 @@ export const returnAdvice = {
     direct: {
       title: "{{distance}} in a direct line",
       detail: "You have not come this way and Leeway has no chart, so the real way may be longer.",
+      longTrack:
+        "Leeway has no chart and cannot tell whether land is in the way. Going back along your track, {{distance}}, would take more than you can spare at this speed.",
     },
     pace: {
       title: "Returning at {{power}}",
@@ -108,7 +132,7 @@ export const returnAdvice = {
       "way-back": "Current or wind is with you. It can drop, so Leeway does not count on it.",
     },
     energy: {
-      title: "{{required}} to be safe",
+      title: "Allowing {{required}} for the way back",
       detail:
         "The best guess is {{expected}}. The advice never counts on help, and keeps another {{reserve}} in reserve.",
     },
@@ -147,6 +171,10 @@ export const returnAdvice = {
     started: {
       title: "Outing started",
       body: "Open Leeway and turn on Track in background to be told when to turn.",
+    },
+    riverBend: {
+      title: "Is this a river bend?",
+      body: "The current is carrying you on. If this way does not lead to your return point, turn back now and slow down.",
     },
     linkLost: {
       title: "Connection to the outboard lost",

@@ -5,16 +5,16 @@ import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
 import { GroupedList } from "@/components/common/grouped-list";
 import { StackPage } from "@/components/common/page";
-import { LogbookIllustration } from "@/components/logbook/logbook-illustration";
 import { buildMonthSections } from "@/components/logbook/logbook-view-model";
 import { OutingRow } from "@/components/logbook/outing-row";
 import { SeasonCard } from "@/components/logbook/season-card";
 import { useStores } from "@/composition/app-context";
 import { useFocusedStore } from "@/composition/use-focused-store";
 import { useSyncStatus } from "@/composition/use-sync-status";
-import { EmptyState, Notice } from "@/design-system";
+import { Notice } from "@/design-system";
 import { getSeasonTotals } from "@/domain/outing/logbook-figures";
 import { t } from "@/i18n";
+import { EmptyLogbook } from "@/screens/logbook/empty-logbook";
 
 function LogbookNotices(): ReactElement {
   const navigation = useNavigation();
@@ -45,26 +45,6 @@ function LogbookNotices(): ReactElement {
   );
 }
 
-function EmptyLogbook(): ReactElement {
-  const navigation = useNavigation();
-  const isPaired = useStore(useStores().pairings, ({ activeOutboard }) => activeOutboard !== null);
-  const pairAction = {
-    label: t("dashboard.connect.action"),
-    onPress: () => navigation.navigate("PairModule"),
-  };
-  return (
-    <StackPage title={t("logbook.title")}>
-      <LogbookNotices />
-      <EmptyState
-        illustration={<LogbookIllustration />}
-        title={t("logbook.empty.title")}
-        message={t(isPaired ? "logbook.empty.message" : "logbook.empty.unpairedMessage")}
-        action={isPaired ? undefined : pairAction}
-      />
-    </StackPage>
-  );
-}
-
 function LogbookRow({ outing }: { outing: Outing }): ReactElement {
   const navigation = useNavigation();
   const syncStatus = useSyncStatus(useStores().logbook.getRecordPath(outing.id));
@@ -87,7 +67,14 @@ export function LogbookScreen(): ReactElement {
     seasons.findIndex(({ year }) => year === chosenYear),
   );
   const season = seasons[seasonIndex];
-  if (!season) return <EmptyLogbook />;
+  if (!season) {
+    return (
+      <StackPage title={t("logbook.title")}>
+        <LogbookNotices />
+        <EmptyLogbook />
+      </StackPage>
+    );
+  }
 
   const header = (
     <>

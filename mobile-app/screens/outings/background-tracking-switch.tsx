@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
 import { useStores } from "@/composition/app-context";
 import { ListGroup, ListRow, RoundButton, SPACE, SwitchRow } from "@/design-system";
-import { getPathLengthKm } from "@/domain/geo/geodesy";
+import { getRecordedLengthKm } from "@/domain/track/split-at-gaps";
 import { t } from "@/i18n";
 import { BatteryWarning, TrackingProblemNotice } from "@/screens/outings/tracking-consent";
 import { MIN_PHONE_BATTERY_PCT } from "@/stores/outings/tracking-store";
@@ -19,7 +19,9 @@ function RecordedTrackRow(): ReactElement {
       icon="timeline"
       title={t("tracking.track.title")}
       subtitle={
-        hasSaveFailed ? t("tracking.track.notSaved") : formatter.formatDistance(getPathLengthKm(points)).text
+        hasSaveFailed
+          ? t("tracking.track.notSaved")
+          : formatter.formatDistance(getRecordedLengthKm(points)).text
       }
       control={
         <RoundButton
@@ -37,7 +39,9 @@ function RecordedTrackRow(): ReactElement {
 export function BackgroundTrackingSwitch(): ReactElement {
   const { tracking, backgroundTrack } = useStores();
   const isOn = useStore(tracking, ({ status }) => status === "on");
-  const hasTrack = useStore(backgroundTrack, ({ points }) => points.length > 1);
+  const hasTrack = useStore(backgroundTrack, ({ points }) =>
+    points.some((point, index) => index > 0 && !point.isAfterGap),
+  );
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const closeWarning = (): void => setIsWarningOpen(false);
   return (

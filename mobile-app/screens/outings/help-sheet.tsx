@@ -7,12 +7,23 @@ import { formatCoordinate } from "@/components/location/format-coordinate";
 import { useServices, useStores } from "@/composition/app-context";
 import { useFocusedStore } from "@/composition/use-focused-store";
 import { useLinkOpener } from "@/composition/use-link-opener";
-import { ActionButton, AppText, SPACE, Surface, useColors, useSnackbar } from "@/design-system";
+import {
+  ActionButton,
+  AppText,
+  Columns,
+  ListGroup,
+  ListRow,
+  SectionLabel,
+  SPACE,
+  Surface,
+  useColors,
+  useSnackbar,
+} from "@/design-system";
 import type { Position } from "@/domain/geo/position";
 import { t } from "@/i18n";
 
-/** Mobile networks route it to the local emergency service, also where that has another number. */
-const EMERGENCY_NUMBER = "112";
+/** The phone's region setting does not tell which country's waters the boat is in, so the owner chooses. */
+const EMERGENCY_NUMBERS = ["112", "911"];
 
 export function HelpSheet({ onClose }: { onClose(): void }): ReactElement {
   const { sharing } = useServices();
@@ -53,12 +64,24 @@ export function HelpSheet({ onClose }: { onClose(): void }): ReactElement {
           onPress={() => sharePosition(position)}
         />
       )}
-      <ActionButton
-        variant="danger"
-        icon="call"
-        label={t("returnAdvice.help.call", { number: EMERGENCY_NUMBER })}
-        onPress={() => openLink((links) => links.openDialer(EMERGENCY_NUMBER))}
-      />
+      <SectionLabel>{t("returnAdvice.help.emergency")}</SectionLabel>
+      <Columns>
+        {EMERGENCY_NUMBERS.map((number) => (
+          <ActionButton
+            key={number}
+            isCompact
+            variant="danger"
+            icon="call"
+            label={t("returnAdvice.help.call", { number })}
+            onPress={() => openLink((links) => links.openDialer(number))}
+          />
+        ))}
+      </Columns>
+      <ListGroup>
+        <ListRow icon="public" {...t("returnAdvice.help.phone", { returnObjects: true })} />
+        <ListRow icon="cell-tower" {...t("returnAdvice.help.radio", { returnObjects: true })} />
+        <ListRow icon="emoji-people" {...t("returnAdvice.help.signal", { returnObjects: true })} />
+      </ListGroup>
     </Sheet>
   );
 }

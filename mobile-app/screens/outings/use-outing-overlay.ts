@@ -25,8 +25,10 @@ function useOutingLines(): MapLine[] {
   const outingPoints = useFocusedStore(recording, ({ outing, track }) => outing && track.points);
   const backgroundPoints = useFocusedStore(backgroundTrack, ({ points }) => points);
   const route = useFocusedStore(recording, ({ outing }) => outing?.route);
+  const trackLines = buildTrackLines("track", outingPoints ?? backgroundPoints, colors.water.accent);
   return [
-    ...buildTrackLines("track", outingPoints ?? backgroundPoints, colors.water.accent),
+    // Outside an outing, a gap is usually the journey between two days of tracking.
+    ...(outingPoints ? trackLines : trackLines.filter(({ pattern }) => pattern === "solid")),
     ...(route ? buildReturnLines(route, colors.energy.accent) : []),
   ];
 }

@@ -13,7 +13,7 @@ const MAX_POINT_COUNT = 5_000;
 
 const savedPointsSchema = z.array(coordinateSchema.extend({ timeMs: z.number(), isAfterGap: z.boolean() }));
 
-/** What "Track in background" records outside an outing, as for a guest. */
+/** What "Track in background" records outside an outing, as for a guest. Only the user clears it. */
 export interface BackgroundTrackStore extends ReadableStore<Track> {
   saveStatus: ReadableStore<{ hasSaveFailed: boolean }>;
   /** Resolves once what is due has been saved. */

@@ -44,6 +44,8 @@ export function createOutingAlerts(
     switch (kind) {
       case "advice-escalated":
         return describeAdvice();
+      case "river-bend":
+        return alerts.riverBend;
       case "link-lost":
         return isLinkLossReported ? null : alerts.linkLost;
       case "position-lost":
@@ -52,8 +54,9 @@ export function createOutingAlerts(
         return lacksTracking() ? alerts.started : null;
       case "outing-ended":
         return isInBackground() ? alerts.ended : null;
+      // After a restart in the background, the recorder has seen no link that it could report as lost.
       case "reconnect-needed":
-        return null;
+        return isInBackground() && !isLinkLossReported ? alerts.linkLost : null;
     }
   }
 
@@ -65,7 +68,7 @@ export function createOutingAlerts(
 
   function reportEvent(event: RecorderEvent): void {
     raiseAlert(describeEvent(event));
-    if (event.kind === "link-lost") isLinkLossReported = true;
+    if (event.kind === "link-lost" || event.kind === "reconnect-needed") isLinkLossReported = true;
   }
 
   recording.onEvent(reportEvent);

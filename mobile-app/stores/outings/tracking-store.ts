@@ -60,7 +60,6 @@ export function createTrackingStore(
     if (permission !== "granted") return { status: "off", problem: "permissionDenied" };
     const canNotify = (await notifier.requestPermission(t("alarms.notificationChannel"))) === "granted";
     await locationService.startBackgroundTracking(t("tracking.service", { returnObjects: true }));
-    backgroundTrack.clear();
     return { status: "on", canNotify };
   }
 
@@ -77,7 +76,8 @@ export function createTrackingStore(
   }
 
   function scheduleRefresh(): void {
-    lastRefresh = refreshState();
+    // Background positions wait for the refresh, so a failed one must not reject them.
+    lastRefresh = refreshState().catch(() => {});
   }
 
   async function recordOutsideOuting(positions: readonly Position[]): Promise<void> {
@@ -91,7 +91,6 @@ export function createTrackingStore(
     if (status === "signedOut" && isOn()) void stopTracking(null);
   });
   recording.onEvent(({ kind }) => {
-    if (kind === "outing-started") backgroundTrack.clear();
     if (kind === "outing-ended" && isOn()) void stopTracking(null);
   });
 

@@ -7,6 +7,7 @@ const SPEED = { throttlePct: 30, powerKW: 1, speedKmh: 6, expectedKWhPerKm: 0.15
 const FIGURES = {
   distanceKm: 4.2,
   basis: "track",
+  longTrack: null,
   isHeadingBack: false,
   returnKWh: 0.9,
   requiredKWh: 1,
@@ -29,6 +30,21 @@ describe("the advice", () => {
     const { detail } = describeAdvice({ kind: "enough", minutesUntilTurn: null }, { basis: "direct" });
 
     expect(detail).toBe("4.2 km in a direct line · you should arrive with 2.0 kWh");
+  });
+
+  it("does not show a plain “enough” when only the direct line fits", () => {
+    const figures = { basis: "direct", longTrack: { distanceKm: 14, isDownstream: false } };
+
+    expect(describeAdvice({ kind: "enough", minutesUntilTurn: null }, figures)).toMatchObject({
+      title: "Enough only by the direct way",
+      detail: "4.2 km in a direct line · the 14.0 km along your track are too far at this speed",
+    });
+  });
+
+  it("names no distance at the return point", () => {
+    const { detail } = describeAdvice({ kind: "enough", minutesUntilTurn: 50 }, { distanceKm: 0.02 });
+
+    expect(detail).toBe("Close to your return point · turn around within 50 min");
   });
 
   it("rounds the time until the turn down", () => {

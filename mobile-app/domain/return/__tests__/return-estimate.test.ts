@@ -61,7 +61,62 @@ describe("return path", () => {
   });
 });
 
+describe("a new route towards the return point", () => {
+  /** Three sides of a rectangle; the track is about 5 km long and the direct line about 1.5 km. */
+  const followBend = ({ remainingKWh = 2.8, outDriftKmh = 0, backDriftKmh = 0 }) =>
+    leaveBerth({ remainingKWh })
+      .run(900, { driftKmh: outDriftKmh })
+      .run(180, { courseDeg: 0, driftKmh: (outDriftKmh + backDriftKmh) / 2 })
+      .run(600, { ...BACK, driftKmh: backDriftKmh });
+  const countRiverWarnings = (voyage) => voyage.events.filter(({ kind }) => kind === "river-bend").length;
+
+  it("reports a track that would use the reserve", () => {
+    expect(followBend({}).getEstimate().figures.longTrack).toEqual({
+      distanceKm: expect.closeTo(4.65, 1),
+      isDownstream: false,
+    });
+  });
+
+  it("does not report a track that fits", () => {
+    expect(followBend({ remainingKWh: 5 }).getEstimate().figures.longTrack).toBeNull();
+  });
+
+  it("warns once when the current follows the boat round the bend", () => {
+    expect(countRiverWarnings(followBend({ remainingKWh: 3.2, outDriftKmh: 2, backDriftKmh: 2 }))).toBe(1);
+  });
+
+  it("does not warn when the drift changes sign with the course, as wind on a lake does", () => {
+    const voyage = followBend({ outDriftKmh: 2, backDriftKmh: -2 });
+    expect(voyage.getEstimate().figures.longTrack).not.toBeNull();
+    expect(countRiverWarnings(voyage)).toBe(0);
+  });
+});
+
 describe("return energy", () => {
+  it("measures the current while the boat drifts at throttle 0", () => {
+    const voyage = leaveBerth().run(60).run(3600, { speedKmh: 0, driftKmh: 3 });
+    expect(voyage.getEstimate().figures.adverseDriftKmh).toBeCloseTo(-2.8, 0);
+  });
+
+  it("does not take the whole speed under sail for a current", () => {
+    const voyage = leaveBerth().run(60).run(1200, { speedKmh: 0, driftKmh: 10 });
+    expect(voyage.getEstimate().figures.adverseDriftKmh).toBeGreaterThanOrEqual(-5);
+  });
+
+  it("measures the current under a throttle that never settles", () => {
+    const voyage = leaveBerth();
+    for (let index = 0; index < 60; index++) voyage.run(15, { speedKmh: 9.5 + (index % 2), driftKmh: 2 });
+    expect(voyage.getEstimate().figures.adverseDriftKmh).toBeCloseTo(-2, 0);
+  });
+
+  it("notices a current that stops the boat on the way back, without a new track point", () => {
+    const voyage = leaveBerth()
+      .run(1200)
+      .run(200, BACK)
+      .run(180, { ...BACK, driftKmh: -9.9 });
+    expect(voyage.getEstimate().advice.kind).not.toBe("enough");
+  });
+
   it("reverses the drift of the way out", () => {
     expect(goDownstream().getEstimate().figures.returnKWh).toBeCloseTo(1, 1);
   });

@@ -91,6 +91,17 @@ it("does not repeat that notification when the frame timeout follows", async () 
   expect(phone.device.notifications).toHaveLength(1);
 });
 
+it("notifies a link that does not return after a restart in the background", async () => {
+  const phone = await launchUnderWay();
+  const restarted = await phone.restart();
+  restarted.simulator.stopFrames();
+  await trackInBackground(restarted);
+
+  await driveBoat(restarted, 90);
+
+  expect(listNotificationTitles(restarted)).toEqual(["Connection to the outboard lost"]);
+});
+
 it("notifies a lost position", async () => {
   const phone = await launchUnderWay();
   await trackInBackground(phone);

@@ -83,6 +83,30 @@ describe("outside an outing", () => {
   });
 });
 
+describe("the track from outside an outing", () => {
+  it("survives turning tracking off and on", async () => {
+    const phone = await launchTrackingGuest();
+    await driveBoat(phone, 90);
+    const { points } = phone.stores.backgroundTrack.getState();
+
+    await phone.stores.tracking.stop();
+    await phone.stores.tracking.start();
+
+    expect(points.length).toBeGreaterThan(1);
+    expect(phone.stores.backgroundTrack.getState().points).toEqual(points);
+  });
+
+  it("survives the start of an outing", async () => {
+    const phone = await launchAtBerth();
+    await phone.stores.tracking.start();
+    await driveBoat(phone, 2, 0);
+
+    await driveBoat(phone, 10);
+
+    expect(phone.stores.backgroundTrack.getState().points).toHaveLength(1);
+  });
+});
+
 describe("stopping", () => {
   it("happens below 20 % phone battery, with one notification", async () => {
     const phone = await launchTrackingGuest();
@@ -141,6 +165,19 @@ describe("in the background", () => {
     ]);
     expect(listNotificationTitles(phone)).toEqual(["Outing ended"]);
     expect(phone.device.isTracking()).toBe(false);
+  });
+
+  it("keeps recording when the task's status cannot be read", async () => {
+    const phone = await launchUnderWay();
+    await phone.stores.tracking.start();
+    vi.spyOn(phone.ports.location, "isBackgroundTrackingRunning").mockRejectedValue(new Error("unavailable"));
+    phone.setInBackground(true);
+    phone.setInBackground(false);
+    phone.setInBackground(true);
+
+    await driveBoat(phone, 60);
+
+    expect(phone.stores.recording.getState().estimate).toMatchObject({ status: "ready" });
   });
 
   it("notices a silent link while the timers are suspended", async () => {
