@@ -9,11 +9,12 @@ import { ViewMarker } from "./native-markers";
 import { getRingLabelCoordinate, RingLabelView } from "./ring-label-view";
 import { DASH_PATTERN, getRingFillColor, LINE_WIDTH, RING_OUTLINE_WIDTH, RING_WIDTH } from "./stroke-styles";
 
-/** Android takes the pattern in pixels. */
-const NATIVE_DASH_PATTERN =
-  Platform.OS === "android"
-    ? DASH_PATTERN.map((length) => PixelRatio.getPixelSizeForLayoutSize(length))
-    : DASH_PATTERN;
+/** Android takes dash patterns and the stroke width of a circle in pixels, and every other length in points. */
+function toNativeLength(points: number): number {
+  return Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(points) : points;
+}
+
+const NATIVE_DASH_PATTERN = DASH_PATTERN.map(toNativeLength);
 
 export const LineOverlay = memo(function LineOverlay({
   path,
@@ -45,11 +46,15 @@ export function RingOverlay({ ring, theme }: RingOverlayProps): ReactElement {
   const geometry = { center: toLatLng(ring.center), radius: ring.radiusKm * 1000 };
   return (
     <>
-      <Circle {...geometry} strokeColor={theme.contrastColor} strokeWidth={RING_OUTLINE_WIDTH} />
+      <Circle
+        {...geometry}
+        strokeColor={theme.contrastColor}
+        strokeWidth={toNativeLength(RING_OUTLINE_WIDTH)}
+      />
       <Circle
         {...geometry}
         strokeColor={ring.color}
-        strokeWidth={RING_WIDTH}
+        strokeWidth={toNativeLength(RING_WIDTH)}
         fillColor={getRingFillColor(ring.color)}
       />
       <ViewMarker

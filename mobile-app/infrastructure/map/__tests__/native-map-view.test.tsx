@@ -1,6 +1,6 @@
 import { act, fireEvent, render, renderAsync, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import { NativeMapView } from "../native-map-view";
 import { BASE_PROPS, CENTER, THEME, WAYPOINT } from "./map-props";
 
@@ -157,6 +157,12 @@ describe("overlays", () => {
     renderMap({ ring: { center: CENTER, radiusKm: 10, color: "#09693B", label: "10 km" } });
 
     expect(screen.getAllByTestId("circle").map((circle) => circle.props.radius)).toEqual([10_000, 10_000]);
+  });
+
+  it("gives the ring's stroke width in pixels on Android", () => {
+    renderMap({ ring: { center: CENTER, radiusKm: 10, color: "#09693B", label: "10 km" } });
+
+    expect(screen.getAllByTestId("circle")[1].props.strokeWidth).toBe(isAndroid ? 3 * PixelRatio.get() : 3);
   });
 
   it("draws a leg across the 180° meridian in two parts", () => {
