@@ -38,7 +38,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
 
   function deleteTrip(): void {
     navigation.goBack();
-    planner.deleteTrip(trip.id);
+    trips.remove(trip.id);
   }
 
   const openButton = (

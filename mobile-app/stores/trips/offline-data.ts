@@ -2,16 +2,20 @@ import type { Trip } from "@leeway/contract/trips";
 import * as z from "zod";
 import type { CoreStores } from "@/stores/core-stores";
 import type { PoiStore } from "@/stores/trips/poi-store";
-import type { TripStore } from "@/stores/trips/trip-store";
+import { listTrips, type TripStore } from "@/stores/trips/trip-store";
 import type { WeatherStores } from "@/stores/weather/weather-stores";
 
-/** Caches the forecast and the points of interest of each saved trip, at once or when a connection returns. */
+/**
+ * Caches the forecast and the points of interest of each trip that is saved here or synced from another phone,
+ * at once or when a connection returns.
+ */
 export function startOfflineCaching(
   { userStorage, systemStatus, forecasts }: CoreStores & WeatherStores,
   trips: TripStore,
   pois: PoiStore,
 ): void {
-  const pendingTrips = userStorage.createCollection("uncached-trips", z.object({ id: z.string() }));
+  /** By trip id, the `updatedAt` of the version that is cached. */
+  const cachedVersions = userStorage.createCollection("cached-trips", z.string());
   let lastRun = Promise.resolve();
   let isRunQueued = false;
 
@@ -24,28 +28,28 @@ export function startOfflineCaching(
     return isCached;
   }
 
-  /** One trip at a time, since an import can add hundreds. It stops at the first failure. */
-  async function cachePendingTrips(): Promise<void> {
+  /** One trip at a time, since an import or a sign-in can add hundreds. It stops at the first failure. */
+  async function cacheChangedTrips(): Promise<void> {
     isRunQueued = false;
-    for (const entry of pendingTrips.getState().values()) {
-      const trip = trips.getState().get(entry.id);
-      if (trip && !(await cacheTrip(trip))) return;
-      // A trip that was saved again meanwhile has a new entry, which the next run handles.
-      if (pendingTrips.getState().get(entry.id) === entry) pendingTrips.remove(entry.id);
+    cachedVersions.replaceAll(
+      new Map([...cachedVersions.getState()].filter(([id]) => trips.getState().has(id))),
+    );
+    // The oldest goes first, because a full cache evicts the areas that it received first.
+    for (const trip of listTrips(trips.getState()).reverse()) {
+      if (cachedVersions.getState().get(trip.id) === trip.updatedAt) continue;
+      // A queued run means that the trips or the user may have changed, and it continues from here.
+      if (isRunQueued || !(await cacheTrip(trip))) return;
+      if (trips.getState().get(trip.id) === trip) cachedVersions.put(trip.id, trip.updatedAt);
     }
   }
 
   function queueRun(): void {
     if (isRunQueued) return;
     isRunQueued = true;
-    lastRun = lastRun.then(cachePendingTrips, cachePendingTrips);
+    lastRun = lastRun.then(cacheChangedTrips, cacheChangedTrips);
   }
 
-  trips.onSavePath(({ id }) => {
-    pendingTrips.put(id, { id });
-    queueRun();
-  });
-  userStorage.subscribe(queueRun);
+  trips.subscribe(queueRun);
   systemStatus.onOnline(queueRun);
   systemStatus.onForeground(queueRun);
 }

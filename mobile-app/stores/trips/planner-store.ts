@@ -9,8 +9,8 @@ import {
   planCoordinatesSchema,
   type TripPlan,
 } from "@/domain/trips/trip-plan";
+import type { CoreStores } from "@/stores/core-stores";
 import type { ReadableStore } from "@/stores/readable-store";
-import type { StorageScope } from "@/stores/storage/storage-scope";
 import type { TripStore } from "@/stores/trips/trip-store";
 
 const draftSchema = z.object({
@@ -19,7 +19,7 @@ const draftSchema = z.object({
   tripId: z.string().nullable(),
   /** Null where the model's planning speed applies. */
   speedKmh: z.number().positive().nullable(),
-  /** The battery level that the user plans with. Live data overrides it. */
+  /** The battery level that the user plans with. The next frame from the outboard resets it. */
   batteryPct: z.number().nullable(),
   /** Whether the plan differs from its saved trip, or from an empty plan. */
   isModified: z.boolean(),
@@ -38,7 +38,7 @@ export interface PlannerState extends Omit<Draft, "waypoints"> {
   plan: TripPlan;
 }
 
-/** The trip on the map. It survives a restart, without its undo history. */
+/** The trip on the map. It survives a restart, without its undo history. While it is unmodified, it mirrors its saved trip. */
 export interface PlannerStore extends ReadableStore<PlannerState> {
   /** Returns false, and changes nothing, if `update` returns null for the waypoint limit. */
   editPlan(update: (plan: TripPlan) => TripPlan | null): boolean;
@@ -49,8 +49,6 @@ export interface PlannerStore extends ReadableStore<PlannerState> {
   /** Replaces the trip that was opened, if any. Throws as `TripStore.savePath` does. */
   saveTrip(name: string, estKWh: number): void;
   closePlan(): void;
-  /** Also takes the trip off the map, unless it has unsaved changes there. */
-  deleteTrip(id: string): void;
 }
 
 export function hasUnsavedChanges({ plan, isModified }: PlannerState): boolean {
@@ -61,7 +59,23 @@ function restoreDraft({ waypoints, ...fields }: Draft): PlannerState {
   return { ...fields, plan: createTripPlan(waypoints) };
 }
 
-export function createPlannerStore(userStorage: StorageScope, trips: TripStore): PlannerStore {
+function getTripState({ id, waypoints, planningSpeedKmh }: Trip): Omit<PlannerState, "batteryPct"> {
+  return {
+    plan: createTripPlan(waypoints),
+    tripId: id,
+    speedKmh: planningSpeedKmh ?? null,
+    isModified: false,
+  };
+}
+
+function matchesTrip({ plan, speedKmh }: PlannerState, { waypoints, planningSpeedKmh }: Trip): boolean {
+  return (
+    speedKmh === (planningSpeedKmh ?? null) &&
+    JSON.stringify(getPlanCoordinates(plan)) === JSON.stringify(waypoints)
+  );
+}
+
+export function createPlannerStore({ userStorage, connection }: CoreStores, trips: TripStore): PlannerStore {
   const draft = userStorage.createValue("trip-draft", draftSchema, EMPTY_DRAFT);
   const store = createStore<PlannerState>(() => restoreDraft(EMPTY_DRAFT));
   const openedTrips = createEmitter<Trip>();
@@ -72,18 +86,28 @@ export function createPlannerStore(userStorage: StorageScope, trips: TripStore):
     draft.set({ ...fields, waypoints: getPlanCoordinates(plan) });
   }
 
-  const closePlan = (): void => updateState(restoreDraft(EMPTY_DRAFT));
-
-  function loadTrip({ id, waypoints, planningSpeedKmh }: Trip): void {
-    const fields = { tripId: id, speedKmh: planningSpeedKmh ?? null, isModified: false };
-    updateState({ ...fields, plan: createTripPlan(waypoints) });
+  /** Stores nothing, because `trips` also changes midway through a switch to another user's storage. */
+  function mirrorSavedTrip(): void {
+    const state = store.getState();
+    if (state.tripId === null || state.isModified) return;
+    const trip = trips.getState().get(state.tripId);
+    if (!trip) store.setState(restoreDraft(EMPTY_DRAFT));
+    else if (!matchesTrip(state, trip)) store.setState(getTripState(trip));
   }
 
-  userStorage.subscribe(() => store.setState(restoreDraft(draft.getState())));
+  trips.subscribe(mirrorSavedTrip);
+  userStorage.subscribe(() => {
+    store.setState(restoreDraft(draft.getState()));
+    mirrorSavedTrip();
+  });
+  // A level chosen earlier would otherwise outrank the last known one once the connection is lost.
+  connection.onSample(() => {
+    if (store.getState().batteryPct !== null) updateState({ batteryPct: null });
+  });
 
   return {
     ...store,
-    closePlan,
+    closePlan: () => updateState(restoreDraft(EMPTY_DRAFT)),
     onOpenTrip: openedTrips.subscribe,
     setSpeed: (speedKmh) => updateState({ speedKmh, isModified: true }),
     setBatteryLevel: (batteryPct) => updateState({ batteryPct }),
@@ -92,13 +116,8 @@ export function createPlannerStore(userStorage: StorageScope, trips: TripStore):
       if (plan && plan !== store.getState().plan) updateState({ plan, isModified: true });
       return plan !== null;
     },
-    deleteTrip(id) {
-      trips.remove(id);
-      const { tripId, isModified } = store.getState();
-      if (tripId === id && !isModified) closePlan();
-    },
     openTrip(trip) {
-      loadTrip(trip);
+      updateState(getTripState(trip));
       openedTrips.emit(trip);
     },
     saveTrip(name, estKWh) {

@@ -1,9 +1,7 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import { LIMITS } from "@leeway/contract/limits";
 import { type Trip, tripCollection } from "@leeway/contract/trips";
-import { createEmitter } from "@/domain/emitter";
 import { getPathLengthKm } from "@/domain/geo/geodesy";
-import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
 import { simplifyPath } from "@/domain/track/simplify-path";
 import { getPlanningBoat } from "@/domain/trips/planning-boat";
 import { estimateTrip } from "@/domain/trips/trip-energy";
@@ -26,8 +24,6 @@ export interface TripStore extends Omit<SyncedCollection<Trip>, "save"> {
   /** Saves none of them unless there is room for all. */
   savePaths(paths: readonly Pick<Trip, "name" | "waypoints">[]): void;
   rename(id: string, name: string): void;
-  /** Fires when a path is saved on this phone. */
-  onSavePath(listener: Listener<Trip>): Unsubscribe;
 }
 
 /** Newest first. */
@@ -41,7 +37,6 @@ export function createTripStore(
   createId: () => string,
 ): TripStore {
   const trips = createSyncedCollection(stores, tripCollection, (trip) => trip.name);
-  const savedPaths = createEmitter<Trip>();
 
   function estimateEnergyKWh(distanceKm: number): number {
     const { model } = getPlanningBoat(
@@ -56,7 +51,7 @@ export function createTripStore(
     const previous = trips.getState().get(details?.tripId ?? "");
     const waypoints = simplifyPath(path, LIMITS.pointsPerRoute);
     const distanceKm = getPathLengthKm(waypoints);
-    const trip = trips.save({
+    return trips.save({
       id: previous?.id ?? createId(),
       createdAt: previous?.createdAt ?? new Date().toISOString(),
       name,
@@ -65,13 +60,10 @@ export function createTripStore(
       estKWh: details?.estKWh ?? estimateEnergyKWh(distanceKm),
       planningSpeedKmh: details?.planningSpeedKmh,
     });
-    savedPaths.emit(trip);
-    return trip;
   }
 
   return {
     ...trips,
-    onSavePath: savedPaths.subscribe,
     savePath,
     savePaths(paths) {
       if (trips.getState().size + paths.length > tripCollection.maxCount)

@@ -19,5 +19,5 @@ export function createTripStores(ports: Ports, stores: CoreStores & WeatherStore
   const trips = createTripStore(stores, mapSettings, ports.createId);
   const pois = createPoiStore(stores);
   startOfflineCaching(stores, trips, pois);
-  return { trips, pois, mapSettings, planner: createPlannerStore(stores.userStorage, trips) };
+  return { trips, pois, mapSettings, planner: createPlannerStore(stores, trips) };
 }

@@ -65,6 +65,52 @@ describe("a trip that is saved offline", () => {
   });
 });
 
+describe("a trip from another phone", () => {
+  async function syncTripToSecondPhone() {
+    const firstPhone = await launchSignedInPhone();
+    const trip = firstPhone.stores.trips.savePath("Lunch", PATH);
+    await firstPhone.stores.sync.synchronize();
+    const phone = await launchPhone({ server: firstPhone.server });
+    await phone.signIn();
+
+    async function editOnFirstPhone(edit) {
+      edit(firstPhone.stores.trips);
+      await firstPhone.stores.sync.synchronize();
+      await phone.stores.sync.synchronize();
+    }
+    return { phone, trip, editOnFirstPhone };
+  }
+
+  it("gets its forecast and points of interest", async () => {
+    const { phone } = await syncTripToSecondPhone();
+
+    await waitForCachedRamp(phone);
+    await vi.waitFor(() =>
+      expect(findForecastNear(phone.stores.forecasts.getState(), MEERSBURG)?.isPinned).toBe(true),
+    );
+  });
+
+  it("shows its new path on the map where it is open", async () => {
+    const { phone, trip, editOnFirstPhone } = await syncTripToSecondPhone();
+    phone.stores.planner.openTrip(trip);
+    const path = [...PATH, MEERSBURG];
+
+    await editOnFirstPhone((trips) => trips.savePath("Lunch", path, { tripId: trip.id, estKWh: 1 }));
+
+    expect(phone.stores.planner.getState().plan.waypoints).toMatchObject(path);
+  });
+
+  it("leaves the map when it is deleted, also after a restart", async () => {
+    const { phone, trip, editOnFirstPhone } = await syncTripToSecondPhone();
+    phone.stores.planner.openTrip(trip);
+
+    await editOnFirstPhone((trips) => trips.remove(trip.id));
+
+    expect(phone.stores.planner.getState().plan.waypoints).toEqual([]);
+    expect((await phone.restart()).stores.planner.getState().plan.waypoints).toEqual([]);
+  });
+});
+
 describe("trips", () => {
   it("marks a refused trip and still sends the next one", async () => {
     const { stores, server } = await launchSignedInPhone();
@@ -130,9 +176,29 @@ describe("planner", () => {
     stores.planner.openTrip(trip);
     stores.planner.editPlan((plan) => addWaypoint(plan, MEERSBURG));
 
-    stores.planner.deleteTrip(trip.id);
+    stores.trips.remove(trip.id);
 
     expect(stores.planner.getState().plan.waypoints).toHaveLength(3);
+  });
+
+  it("keeps the undo history when the open trip is renamed", async () => {
+    const { stores } = await launchPhone();
+    stores.planner.editPlan((plan) => addWaypoint(plan, MEERSBURG));
+    stores.planner.saveTrip("Lunch", 0);
+
+    stores.trips.rename(stores.planner.getState().tripId, "Dinner");
+
+    expect(stores.planner.getState().plan.undoStack).toHaveLength(1);
+  });
+
+  it("drops the chosen battery level when the outboard reports its own", async () => {
+    const { stores, signIn, addPairedOutboard } = await launchPhone();
+    await signIn();
+    stores.planner.setBatteryLevel(100);
+
+    await addPairedOutboard();
+
+    await vi.waitFor(() => expect(stores.planner.getState().batteryPct).toBeNull(), { timeout: 4_000 });
   });
 
   it("restores a trip's planning speed when it is opened", async () => {
