@@ -1,5 +1,7 @@
+import BottomSheet from "@gorhom/bottom-sheet";
 import { findOutboardModel } from "@leeway/contract/catalog";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import { getDestination } from "@/domain/geo/geodesy";
 import { createTripPlan } from "@/domain/trips/trip-plan";
 import {
@@ -186,6 +188,19 @@ describe("editing", () => {
 
     expect(screen.getByText("Plan a trip")).toBeOnTheScreen();
   });
+});
+
+it("collapses the expanded panel with the back button, which only Android has", async () => {
+  await renderGuestApp();
+  await planTrip(2);
+  const sheet = screen.UNSAFE_getByType(BottomSheet);
+  const snapToIndex = jest.spyOn(sheet.instance, "snapToIndex");
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  act(() => sheet.props.onChange(1));
+
+  addListener.mock.lastCall?.[1]();
+
+  expect(snapToIndex.mock.calls).toEqual(Platform.OS === "android" ? [[0]] : []);
 });
 
 it("keeps an unsaved plan through a restart", async () => {

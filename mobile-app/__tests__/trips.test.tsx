@@ -147,3 +147,15 @@ it.each([
 
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
+
+it("cancels an import while the file is still being read", async () => {
+  const { ports } = await renderGuestApp();
+  const file = { name: "summer.gpx", byteCount: 1_000, readBytes: () => new Promise(() => {}) };
+  jest.spyOn(ports.documentPicker, "pickFile").mockResolvedValue(file);
+  await navigate("ImportGpx");
+  await press("Choose a file");
+
+  await press("Cancel");
+
+  expect(screen.getByText("Bring in a route")).toBeOnTheScreen();
+});

@@ -8,6 +8,10 @@ const CROSSING = [
   { lat: 47.655, lon: 9.32 },
 ];
 const LONG_TOUR = [...CROSSING, { lat: 47.6, lon: 9.45 }];
+const LONG_TRACK = Array.from({ length: 500 }, (_, index) => ({
+  lat: 47.68 - index * 0.0003 + 0.04 * Math.sin(index / 20),
+  lon: 9.22 + index * 0.0008,
+}));
 const BAY = [
   { lat: 47.76, lon: 9.15 },
   { lat: 47.735, lon: 9.2 },
@@ -158,8 +162,16 @@ export const STATES: ScreenshotState[] = [
   createState("map-within-range", planLiveTrip),
   createState("map-exceeds-range", (app) => planLiveTrip(app, LONG_TOUR)),
   createState("map-strong-wind", forecastStrongWind, planLiveTrip),
+  createState("map-long-trip", forecastStrongWind, (app) => planLiveTrip(app, LONG_TRACK)),
   createState("map-waypoint", planLiveTrip, (app) => app.press(/^Waypoint 2$/)),
   createState("map-panel", planLiveTrip, (app) => app.press("4 waypoints")),
+  createState(
+    "map-panel-waypoints",
+    planLiveTrip,
+    (app) => app.press("4 waypoints"),
+    (app) => app.page.getByLabel("Delete waypoint 4").hover(),
+    (app) => app.scrollToEnd(),
+  ),
   createState("map-panel-guest", planGuestTrip, (app) => app.press("4 waypoints")),
   createState(
     "map-discard",

@@ -34,19 +34,17 @@ export function buildWaypointMarkers(
   colors: ThemeColors,
 ): MapMarker[] {
   const legibleIndexes = new Set(getLegibleWaypointIndexes(waypoints, region));
-  const markers = waypoints.map(
-    ({ key, lat, lon }, index): MapMarker => ({
-      kind: "waypoint",
-      id: key,
-      number: index + 1,
-      coordinate: { lat, lon },
-      color: colors.primary,
-      accessibilityLabel: t("trips.waypoint.name", { number: index + 1 }),
-      isDraggable: true,
-    }),
-  );
+  const legibleEntries = [...waypoints.entries()].filter(([index]) => legibleIndexes.has(index));
   // Where the way back covers the way out, the lower number is drawn last and so stays visible.
-  return markers.filter((_, index) => legibleIndexes.has(index)).reverse();
+  return legibleEntries.reverse().map(([index, { key, lat, lon }]) => ({
+    kind: "waypoint",
+    id: key,
+    number: index + 1,
+    coordinate: { lat, lon },
+    color: colors.primary,
+    accessibilityLabel: t("trips.waypoint.name", { number: index + 1 }),
+    isDraggable: true,
+  }));
 }
 
 export function buildTripLine(path: readonly Coordinate[], colors: ThemeColors): MapLine {

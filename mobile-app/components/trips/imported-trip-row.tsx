@@ -14,13 +14,12 @@ interface ImportedTripRowProps {
 export function ImportedTripRow({ trip, isChecked, onToggle }: ImportedTripRowProps): ReactElement {
   const colors = useColors();
   const { name, source, waypoints, distanceKm, sourcePointCount } = trip;
-  const subtitle = [
-    t(`trips.import.source.${source}`),
-    useFormatter().formatDistance(distanceKm).text,
+  const pointCount =
     sourcePointCount > waypoints.length
       ? t("trips.import.simplified", { count: sourcePointCount })
-      : t("trips.waypointCount", { count: waypoints.length }),
-  ].join(" · ");
+      : t("trips.waypointCount", { count: waypoints.length });
+  const distance = useFormatter().formatDistance(distanceKm).text;
+  const subtitle = `${t(`trips.import.source.${source}`)} · ${distance}\n${pointCount}`;
   return (
     <Touchable
       role="checkbox"

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
 import { AppText, Columns, MetricValue } from "@/design-system";
 import { t } from "@/i18n";
+
+/** Beyond either limit, three figures of the medium size do not fit side by side. */
+const MEDIUM_SIZE_LIMITS = { minWindowWidth: 360, maxCharacterCount: 4 };
 
 interface TripFiguresProps {
   distanceKm: number;
@@ -17,6 +20,10 @@ export function TripFigures({ distanceKm, energyKWh, durationH }: TripFiguresPro
     { label: t("trips.energy"), ...formatter.formatEnergy(energyKWh) },
     { label: t("trips.time"), ...formatter.formatDuration(durationH) },
   ];
+  const { width } = useWindowDimensions();
+  const fitsMediumSize =
+    width >= MEDIUM_SIZE_LIMITS.minWindowWidth &&
+    figures.every(({ value }) => value.length <= MEDIUM_SIZE_LIMITS.maxCharacterCount);
   return (
     <Columns>
       {figures.map(({ label, value, unit, text }) => (
@@ -24,7 +31,7 @@ export function TripFigures({ distanceKm, energyKWh, durationH }: TripFiguresPro
           <AppText variant="label" maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
-          <MetricValue value={value} unit={unit} size={value.length > 4 ? "small" : "medium"} />
+          <MetricValue value={value} unit={unit} size={fitsMediumSize ? "medium" : "small"} />
         </View>
       ))}
     </Columns>

@@ -7,10 +7,6 @@ export interface Leg {
   bearingDeg: number;
 }
 
-/** The leg at index i leads from waypoint i to waypoint i + 1. */
-export function getLegs(waypoints: readonly Coordinate[]): Leg[] {
-  return waypoints.flatMap((from, index) => {
-    const to = waypoints[index + 1];
-    return to ? [{ distanceKm: getDistanceKm(from, to), bearingDeg: getBearingDeg(from, to) }] : [];
-  });
+export function getLeg(from: Coordinate, to: Coordinate): Leg {
+  return { distanceKm: getDistanceKm(from, to), bearingDeg: getBearingDeg(from, to) };
 }

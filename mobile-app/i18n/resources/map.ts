@@ -24,7 +24,7 @@ export const map = {
     position: "My position",
     tripStart: "Trip start",
     roundTrip: "Round trip",
-    roundTripDetail: "Halves the ring",
+    roundTripDetail: "Halves the ring. Wind or current can make the way back take more.",
     pois: "Show on the map",
     restaurant: "Restaurants",
     ramp: "Launch ramps",

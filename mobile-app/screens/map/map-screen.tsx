@@ -3,7 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { MapToolbar } from "@/components/map/map-toolbar";
+import { useStores } from "@/composition/app-context";
 import { SPACE } from "@/design-system";
 import { getBoundsCenter } from "@/domain/map/bounds";
 import { getPlaceCamera } from "@/domain/map/cameras";
@@ -13,6 +15,7 @@ import { MapCanvas } from "@/screens/map/map-canvas";
 import { MapNotices } from "@/screens/map/map-notices";
 import { MapOptionsSheet } from "@/screens/map/map-options-sheet";
 import { PoiSheet } from "@/screens/map/poi-sheet";
+import { TripActionBar } from "@/screens/map/trip-action-bar";
 import { TripPanel } from "@/screens/map/trip-panel";
 import { useMapCamera } from "@/screens/map/use-map-camera";
 import { usePlanEditor } from "@/screens/map/use-plan-editor";
@@ -22,10 +25,10 @@ import { PlaceSearchSheet } from "@/screens/places/place-search-sheet";
 
 /** The toolbar and the disclaimer. */
 const TOP_CONTROLS_HEIGHT = 90;
-/** Of a trip without notices. The map keeps this much free, so that it stays still as a plan begins. */
-const SUMMARY_HEIGHT = 242;
+/** The collapsed panel of a trip without notices. The map keeps this much free, so that it stays still as a plan begins. */
+const USUAL_PANEL_HEIGHT = 242;
 /** Of the window's height. A taller summary shows in full once the panel is expanded. */
-const MAX_COLLAPSED_RATIO = 0.5;
+const MAX_COLLAPSED_RATIO = 0.55;
 
 type OpenSheet =
   { kind: "search" | "options" } | { kind: "poi"; poi: Poi } | { kind: "waypoint"; key: string };
@@ -36,14 +39,17 @@ export function MapScreen(): ReactElement {
   const maxCollapsedHeight = useWindowDimensions().height * MAX_COLLAPSED_RATIO;
   const camera = useMapCamera();
   const { appendWaypoint } = usePlanEditor();
+  const hasLeg = useStore(useStores().planner, ({ plan }) => plan.waypoints.length > 1);
   const [region, setRegion] = useState<MapRegion | null>(null);
-  const [summaryHeight, setSummaryHeight] = useState(SUMMARY_HEIGHT);
+  const [summaryHeight, setSummaryHeight] = useState(USUAL_PANEL_HEIGHT);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const pois = usePoiEntries(region);
   const closeSheet = (): void => setSheet(null);
 
-  const collapsedHeight = summaryHeight <= maxCollapsedHeight ? summaryHeight : SUMMARY_HEIGHT;
-  const bottomPadding = Math.max(collapsedHeight, SUMMARY_HEIGHT);
+  const bottomInset = hasLeg ? actionBarHeight : 0;
+  const collapsedHeight = Math.min(summaryHeight + bottomInset, maxCollapsedHeight);
+  const bottomPadding = Math.max(collapsedHeight, USUAL_PANEL_HEIGHT);
 
   return (
     <View style={styles.screen}>
@@ -70,10 +76,12 @@ export function MapScreen(): ReactElement {
       <TripPanel
         collapsedHeight={collapsedHeight}
         topInset={topInset}
+        bottomInset={bottomInset}
         onSummaryLayout={setSummaryHeight}
         onAddAtCenter={() => region && appendWaypoint(getBoundsCenter(region.bounds))}
         onShowWaypoint={(center) => camera.moveCamera({ kind: "center", center })}
       />
+      {hasLeg && <TripActionBar onHeightChange={setActionBarHeight} />}
       {sheet?.kind === "search" && (
         <PlaceSearchSheet
           onSelect={(place) => camera.moveCamera(getPlaceCamera(place))}

@@ -3,22 +3,23 @@ import { useStore } from "zustand";
 import { TextPromptSheet } from "@/components/common/text-prompt-sheet";
 import { useStores } from "@/composition/app-context";
 import { ActionButton, useSnackbar } from "@/design-system";
+import { getPathLengthKm } from "@/domain/geo/geodesy";
+import { estimateTrip } from "@/domain/trips/trip-energy";
 import { t } from "@/i18n";
+import { useOpenTripName } from "@/screens/map/use-open-trip-name";
+import { usePlanningInputs } from "@/screens/map/use-planning-inputs";
 
-interface SaveTripButtonProps {
-  /** The name of the saved trip that the plan was opened from. */
-  tripName: string | undefined;
-  energyKWh: number;
-}
-
-export function SaveTripButton({ tripName, energyKWh }: SaveTripButtonProps): ReactElement {
+export function SaveTripButton(): ReactElement {
   const { planner } = useStores();
   const showMessage = useSnackbar();
+  const tripName = useOpenTripName();
+  const { table, speedKmh } = usePlanningInputs();
   const isModified = useStore(planner, (state) => state.isModified);
   const [isNaming, setIsNaming] = useState(false);
 
   function saveTrip(name: string): void {
-    planner.saveTrip(name, energyKWh);
+    const distanceKm = getPathLengthKm(planner.getState().plan.waypoints);
+    planner.saveTrip(name, estimateTrip(distanceKm, table, speedKmh).energyKWh);
     showMessage(t("trips.panel.saved"));
   }
 

@@ -3,25 +3,24 @@ import type { Coordinate } from "@leeway/contract/fields";
 import { type ReactElement, useRef, useState } from "react";
 import { type ListRenderItemInfo, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { WaypointRow } from "@/components/trips/waypoint-row";
+import { PANEL_HANDLE_HEIGHT, PanelBackground, PanelHandle } from "@/components/trips/panel-chrome";
 import { useStores } from "@/composition/app-context";
-import { AppText, RADIUS, SPACE, type ThemeColors, useThemedStyles } from "@/design-system";
-import { getDestination } from "@/domain/geo/geodesy";
-import { getLegs } from "@/domain/trips/legs";
-import { deleteWaypoint, moveWaypoint, type PlanWaypoint, reorderWaypoint } from "@/domain/trips/trip-plan";
+import { AppText, SPACE } from "@/design-system";
+import type { PlanWaypoint } from "@/domain/trips/trip-plan";
 import { t } from "@/i18n";
 import { PlanActions } from "@/screens/map/plan-actions";
 import { PlanPrompt } from "@/screens/map/plan-prompt";
 import { PlanningSettings } from "@/screens/map/planning-settings";
 import { TripSummary } from "@/screens/map/trip-summary";
-
-const HANDLE_HEIGHT = 14;
-const NUDGE_DISTANCE_KM = 0.1;
+import { useAndroidBackButton } from "@/screens/map/use-android-back-button";
+import { WaypointListItem } from "@/screens/map/waypoint-list-item";
 
 interface TripPanelProps {
   collapsedHeight: number;
   topInset: number;
-  /** Reports the height at which the collapsed panel would show its whole summary. */
+  /** The height of the action bar that covers the bottom of the panel. */
+  bottomInset: number;
+  /** Reports the height from the top of the panel to the end of its summary. */
   onSummaryLayout(height: number): void;
   onAddAtCenter(): void;
   onShowWaypoint(coordinate: Coordinate): void;
@@ -30,18 +29,19 @@ interface TripPanelProps {
 export function TripPanel({
   collapsedHeight,
   topInset,
+  bottomInset,
   onSummaryLayout,
   onAddAtCenter,
   onShowWaypoint,
 }: TripPanelProps): ReactElement {
-  const styles = useThemedStyles(createStyles);
   const { planner } = useStores();
   const waypoints = useStore(planner, ({ plan }) => plan.waypoints);
-  const legs = getLegs(waypoints);
+  const hasLeg = waypoints.length > 1;
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const toggle = { isExpanded, onToggle: () => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1) };
+  useAndroidBackButton(isExpanded, toggle.onToggle);
 
   function handleSnap(index: number): void {
     setIsExpanded(index === 1);
@@ -49,23 +49,19 @@ export function TripPanel({
     if (index === 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  function showWaypoint(waypoint: PlanWaypoint): void {
+    sheetRef.current?.collapse();
+    onShowWaypoint(waypoint);
+  }
+
   function renderWaypoint({ item, index }: ListRenderItemInfo<PlanWaypoint>): ReactElement {
     return (
-      <WaypointRow
+      <WaypointListItem
+        waypoint={item}
+        previousWaypoint={waypoints[index - 1]}
         index={index}
-        leg={legs[index - 1]}
         isLast={index === waypoints.length - 1}
-        onPress={() => {
-          sheetRef.current?.collapse();
-          onShowWaypoint(item);
-        }}
-        onReorder={(toIndex) => planner.editPlan((plan) => reorderWaypoint(plan, index, toIndex))}
-        onNudge={(bearingDeg) =>
-          planner.editPlan((plan) =>
-            moveWaypoint(plan, item.key, getDestination(item, NUDGE_DISTANCE_KM, bearingDeg)),
-          )
-        }
-        onDelete={() => planner.editPlan((plan) => deleteWaypoint(plan, item.key))}
+        onPress={showWaypoint}
       />
     );
   }
@@ -73,22 +69,19 @@ export function TripPanel({
   const header = (
     <>
       <View
-        style={styles.section}
-        onLayout={({ nativeEvent }) => onSummaryLayout(HANDLE_HEIGHT + nativeEvent.layout.height)}
+        style={[styles.section, hasLeg && styles.aboveActionBar]}
+        onLayout={({ nativeEvent }) => onSummaryLayout(PANEL_HANDLE_HEIGHT + nativeEvent.layout.height)}
       >
-        {legs.length > 0 ? (
-          <TripSummary {...toggle} />
-        ) : (
-          <PlanPrompt {...toggle} onAddAtCenter={onAddAtCenter} />
-        )}
+        {hasLeg ? <TripSummary {...toggle} /> : <PlanPrompt {...toggle} onAddAtCenter={onAddAtCenter} />}
       </View>
       <View style={[styles.section, styles.details]}>
         <AppText variant="label" role="heading">
           {t("trips.settings.title")}
         </AppText>
         <PlanningSettings />
+        <AppText variant="secondary">{t("trips.settings.disclaimer")}</AppText>
       </View>
-      {legs.length > 0 && (
+      {hasLeg && (
         <View style={[styles.section, styles.details]}>
           <AppText variant="label" role="heading">
             {t("trips.panel.waypoints")}
@@ -110,9 +103,8 @@ export function TripPanel({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      backgroundComponent={PanelBackground}
+      handleComponent={PanelHandle}
       onChange={handleSnap}
     >
       <BottomSheetFlatList
@@ -123,24 +115,14 @@ export function TripPanel({
         ListHeaderComponent={header}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingHorizontal: SPACE.margin, paddingBottom: bottomInset + SPACE.margin }}
       />
     </BottomSheet>
   );
 }
 
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    background: {
-      borderRadius: 0,
-      borderTopLeftRadius: RADIUS.mainCard,
-      borderTopRightRadius: RADIUS.mainCard,
-      backgroundColor: colors.card,
-      boxShadow: `0 -1px 0 ${colors.divider}, 0 -6px 20px #0000001F`,
-    },
-    handle: { height: HANDLE_HEIGHT, justifyContent: "flex-end", padding: 0 },
-    handleIndicator: { width: 40, height: 5, backgroundColor: colors.divider },
-    content: { paddingHorizontal: SPACE.margin, paddingBottom: SPACE.margin },
-    section: { gap: SPACE.gap, paddingBottom: SPACE.m },
-    details: { paddingTop: SPACE.gap },
-  });
+const styles = StyleSheet.create({
+  section: { gap: SPACE.gap, paddingBottom: SPACE.m },
+  aboveActionBar: { paddingBottom: SPACE.xs },
+  details: { paddingTop: SPACE.m },
+});

@@ -22,28 +22,31 @@ export function useGpxImport(): GpxImport {
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function importFile(): Promise<void> {
+  async function importFile(signal: AbortSignal): Promise<void> {
     const file = await documentPicker.pickFile();
-    if (!file) return;
-    controllerRef.current = new AbortController();
+    if (!file || signal.aborted) return;
     const onProgress = (ratio: number): void => setState({ status: "reading", fileName: file.name, ratio });
     onProgress(0);
-    setState(
-      await importGpx(
-        { byteCount: file.byteCount, readText: async () => new TextDecoder().decode(await file.readBytes()) },
-        {
-          getFallbackName: (number) => t("trips.import.fallbackName", { number }),
-          signal: controllerRef.current.signal,
-          onProgress,
-        },
-      ),
+    const result = await importGpx(
+      { byteCount: file.byteCount, readText: async () => new TextDecoder().decode(await file.readBytes()) },
+      { getFallbackName: (number) => t("trips.import.fallbackName", { number }), signal, onProgress },
     );
+    if (!signal.aborted) setState(result);
   }
 
   return {
     state,
-    pickFile: () =>
-      void importFile().catch(() => setState({ status: "failed", failure: { reason: "unreadable" } })),
-    cancelImport: () => controllerRef.current?.abort(),
+    pickFile() {
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
+      importFile(signal).catch(() => {
+        if (!signal.aborted) setState({ status: "failed", failure: { reason: "unreadable" } });
+      });
+    },
+    cancelImport() {
+      controllerRef.current?.abort();
+      // Reading the file cannot be aborted, so the screen does not wait for it.
+      setState({ status: "cancelled" });
+    },
   };
 }
