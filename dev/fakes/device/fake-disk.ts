@@ -1,7 +1,4 @@
-import { fromByteArray } from "base64-js";
 import type { ByteStore } from "@/infrastructure/files/file-store";
-
-const IMAGE_MIME_TYPES: Record<string, string> = { png: "image/png", svg: "image/svg+xml" };
 
 /** Bytes by path. */
 export type FileContents = Map<string, Uint8Array>;
@@ -49,10 +46,6 @@ export function createFakeDisk({ fileContents = new Map(), onFileChange }: FakeD
     },
     async delete(path) {
       await Promise.all(findPaths(path).map(deleteFile));
-    },
-    getUri(path) {
-      const mimeType = IMAGE_MIME_TYPES[path.slice(path.lastIndexOf(".") + 1)] ?? "application/octet-stream";
-      return `data:${mimeType};base64,${fromByteArray(fileContents.get(path) ?? new Uint8Array())}`;
     },
   };
 

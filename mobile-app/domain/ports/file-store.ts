@@ -34,6 +34,4 @@ export interface FileStore {
   delete(path: string): Promise<void>;
   /** Leaves `path` untouched unless the result is `saved`. Rejects only when the write fails. */
   download(path: string, request: DownloadRequest): Promise<DownloadResult>;
-  /** A source for expo-image. Do not store it: the directory's location changes with an iOS app update. */
-  getUri(path: string): string;
 }

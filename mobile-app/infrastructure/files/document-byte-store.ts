@@ -24,7 +24,6 @@ export function createDocumentByteStore(): ByteStore {
     exists: async (path) => findEntry(path) !== null,
     move: async (sourcePath, destinationPath) => replaceFile(openFile(sourcePath), destinationPath),
     delete: async (path) => findEntry(path)?.delete(),
-    getUri: (path) => openFile(path).uri,
   };
 }
 

@@ -35,9 +35,7 @@ it("keeps downloaded files across a restart", async () => {
 
   const restartedDevice = createFakeDevice({ fileContents: device.fileContents });
 
-  expect(restartedDevice.services.files.getUri("content/boat.svg")).toBe(
-    "data:image/svg+xml;base64,PHN2Zy8+",
-  );
+  expect(await restartedDevice.services.files.readText("content/boat.svg")).toBe("<svg/>");
 });
 
 it("refuses a write to a full disk", async () => {
