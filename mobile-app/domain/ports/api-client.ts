@@ -5,6 +5,8 @@ export interface ApiRequest {
   token?: string;
   /** Sent as If-None-Match. */
   etag?: string;
+  /** For a large response: once its headers have arrived, this replaces the 10 s timeout. */
+  bodyTimeoutMs?: number;
 }
 
 export interface ApiResponse {

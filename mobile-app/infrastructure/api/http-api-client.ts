@@ -1,6 +1,7 @@
 import { errorBodySchema } from "@leeway/contract/errors";
 import { RequestError } from "@/domain/api/request-error";
 import type { ApiClient, ApiRequest, ApiResponse } from "@/domain/ports/api-client";
+import { rejectOnAbort } from "@/infrastructure/reject-on-abort";
 
 const TIMEOUT_MS = 10_000;
 
@@ -32,17 +33,27 @@ function convertResponse({ ok, status, headers }: Response, text: string): ApiRe
 export function createHttpApiClient(baseUrl: string, fetch: Fetch): ApiClient {
   const getUrl = (path: string): string => `${baseUrl.replace(/\/$/, "")}${path}`;
 
-  async function exchange(request: ApiRequest): Promise<[Response, string]> {
+  async function exchangeRequest(request: ApiRequest): Promise<[Response, string]> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
-    try {
+    const abortRequest = (): void => controller.abort();
+    let timer = setTimeout(abortRequest, TIMEOUT_MS);
+
+    async function receiveResponse(): Promise<[Response, string]> {
       const response = await fetch(getUrl(request.path), {
         method: request.method,
         headers: buildHeaders(request),
         body: JSON.stringify(request.body),
         signal: controller.signal,
       });
+      if (request.bodyTimeoutMs !== undefined) {
+        clearTimeout(timer);
+        timer = setTimeout(abortRequest, request.bodyTimeoutMs);
+      }
       return [response, await response.text()];
+    }
+
+    try {
+      return await Promise.race([rejectOnAbort(controller.signal), receiveResponse()]);
     } catch {
       throw new RequestError({ kind: controller.signal.aborted ? "timeout" : "offline" });
     } finally {
@@ -50,5 +61,5 @@ export function createHttpApiClient(baseUrl: string, fetch: Fetch): ApiClient {
     }
   }
 
-  return { getUrl, send: async (request) => convertResponse(...(await exchange(request))) };
+  return { getUrl, send: async (request) => convertResponse(...(await exchangeRequest(request))) };
 }

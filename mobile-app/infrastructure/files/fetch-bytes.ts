@@ -1,4 +1,5 @@
 import type { DownloadFailure, DownloadRequest } from "@/domain/ports/file-store";
+import { rejectOnAbort } from "@/infrastructure/reject-on-abort";
 
 const STALL_TIMEOUT_MS = 10_000;
 
@@ -40,13 +41,6 @@ export async function fetchBytes(fetch: FetchFunction, request: DownloadRequest)
     clearTimeout(stallTimer);
     request.signal?.removeEventListener("abort", abortTransfer);
   }
-}
-
-/** Aborting a request does not settle a pending read of its body in every fetch implementation. */
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_resolve, reject) => {
-    signal.addEventListener("abort", () => reject(new Error("The download was aborted.")));
-  });
 }
 
 async function readBody(

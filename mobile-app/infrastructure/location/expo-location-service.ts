@@ -3,12 +3,19 @@ import * as TaskManager from "expo-task-manager";
 import { Platform } from "react-native";
 import type { Position } from "@/domain/geo/position";
 import type { LocationService } from "@/domain/ports/location-service";
+import type { Listener } from "@/domain/ports/subscription";
 import { KMH_PER_METER_PER_SECOND } from "@/domain/units/conversions";
-import { subscribeWhenReady } from "@/infrastructure/location/subscribe-when-ready";
+import { type NativeSubscription, subscribeWhenReady } from "@/infrastructure/location/subscribe-when-ready";
 
 const TRACKING_TASK_NAME = "track-position";
 const MAX_CACHED_POSITION_AGE_MS = 60_000;
 const CURRENT_POSITION_TIMEOUT_MS = 15_000;
+
+/**
+ * Android's dialog for location settings sends the app to the background. The return to the foreground restarts the
+ * watch, which would show a declined dialog again without end.
+ */
+const NO_SETTINGS_DIALOG = { mayShowUserSettingsDialog: false };
 
 /** No distance filter, because a boat at rest must not look like a lost position. */
 const UPDATE_OPTIONS = { accuracy: Location.Accuracy.Highest, timeInterval: 1_000, distanceInterval: 0 };
@@ -20,17 +27,7 @@ export function createExpoLocationService(): LocationService {
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-    watchPosition: (onPosition, onError) =>
-      subscribeWhenReady<Position>(
-        (emitPosition, emitError) =>
-          Location.watchPositionAsync(
-            UPDATE_OPTIONS,
-            (location) => emitPosition(toPosition(location)),
-            (reason) => emitError(new Error(reason)),
-          ),
-        onPosition,
-        onError,
-      ),
+    watchPosition: (onPosition, onError) => subscribeWhenReady(startPositionWatch, onPosition, onError),
     getCurrentPosition: () =>
       new Promise((resolve) => {
         const timer = setTimeout(() => resolve(null), CURRENT_POSITION_TIMEOUT_MS);
@@ -69,10 +66,25 @@ export function createExpoLocationService(): LocationService {
   };
 }
 
+async function startPositionWatch(
+  onPosition: Listener<Position>,
+  onError: Listener<Error>,
+): Promise<NativeSubscription> {
+  const subscription = await Location.watchPositionAsync(
+    { ...UPDATE_OPTIONS, ...NO_SETTINGS_DIALOG },
+    (location) => onPosition(toPosition(location)),
+    (reason) => onError(new Error(reason)),
+  );
+  // With location services off, Android's watch is silent. It delivers positions once they are switched on.
+  if (!(await Location.hasServicesEnabledAsync())) onError(new Error("Location services are off."));
+  return subscription;
+}
+
 async function readRecentPosition(): Promise<Position> {
   const cached = await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS });
   // A lower accuracy relies on Wi-Fi and cell towers, which open water lacks.
-  return toPosition(cached ?? (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })));
+  const options = { accuracy: Location.Accuracy.High, ...NO_SETTINGS_DIALOG };
+  return toPosition(cached ?? (await Location.getCurrentPositionAsync(options)));
 }
 
 function toPosition({ coords, timestamp }: Location.LocationObject): Position {

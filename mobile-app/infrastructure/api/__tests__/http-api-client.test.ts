@@ -29,3 +29,30 @@ it.each([200, 401])("does not take a Wi-Fi login page with status %d for the API
     failure: { kind: "invalidResponse" },
   });
 });
+
+describe("a slow response body", () => {
+  /** Like expo/fetch, it does not settle `text()` on abort. */
+  function sendWithBodyDelay(delayMs, request = {}) {
+    const text = () => new Promise((resolve) => setTimeout(resolve, delayMs, "[]"));
+    const fetch = async () => ({ ok: true, status: 200, headers: new Headers(), text });
+    const outcome = createHttpApiClient("https://api.example", fetch)
+      .send({ ...REQUEST, ...request })
+      .catch((error) => error.failure);
+    return jest.advanceTimersByTimeAsync(delayMs).then(() => outcome);
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it("times out after 10 s", async () => {
+    expect(await sendWithBodyDelay(10_001)).toEqual({ kind: "timeout" });
+  });
+
+  it("may take as long as bodyTimeoutMs", async () => {
+    expect(await sendWithBodyDelay(59_000, { bodyTimeoutMs: 60_000 })).toMatchObject({ body: [] });
+  });
+
+  it("times out after bodyTimeoutMs", async () => {
+    expect(await sendWithBodyDelay(61_000, { bodyTimeoutMs: 60_000 })).toEqual({ kind: "timeout" });
+  });
+});

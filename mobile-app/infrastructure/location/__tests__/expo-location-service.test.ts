@@ -56,6 +56,23 @@ describe("watchPosition", () => {
     expect(remove).toHaveBeenCalledTimes(1);
   });
 
+  it("does not open Android's dialog for location settings", () => {
+    watchLocation(buildLocation());
+
+    expect(library.watchPositionAsync.mock.calls[0][0]).toMatchObject({ mayShowUserSettingsDialog: false });
+  });
+
+  it("reports that location services are off", async () => {
+    const onError = jest.fn();
+    library.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+    library.hasServicesEnabledAsync.mockResolvedValue(false);
+
+    service.watchPosition(jest.fn(), onError);
+    await jest.runAllTimersAsync();
+
+    expect(onError).toHaveBeenCalledWith(new Error("Location services are off."));
+  });
+
   it("reports a watch that could not start", async () => {
     const onError = jest.fn();
     library.watchPositionAsync.mockRejectedValue(new Error("Location services are disabled"));

@@ -17,6 +17,17 @@ it("reads only the entries under a prefix", async () => {
   expect(await storage.readEntries("guest/")).toEqual([["guest/a", "1"]]);
 });
 
+it("reads more entries than one batch holds", async () => {
+  const storage = createAsyncKeyValueStorage();
+  const entries = Array.from({ length: 600 }, (_, index): [string, string] => [
+    `user-2/${index}`,
+    `${index}`,
+  ]);
+  await storage.writeEntries(entries);
+
+  expect(await storage.readEntries("user-2/")).toEqual(entries);
+});
+
 it("stores a secret so that it is readable while the phone is locked", async () => {
   await createSecureSecretStorage().write("session.token", "secret");
 
