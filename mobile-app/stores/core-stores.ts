@@ -4,6 +4,7 @@ import { type AccountStore, createAccountStore } from "@/stores/account-store";
 import { createLocationStore, type LocationStore } from "@/stores/location-store";
 import { type AlarmStore, createAlarmStore } from "@/stores/outboard/alarm-store";
 import { type ConnectionStore, createConnectionStore } from "@/stores/outboard/connection-store";
+import { createPairingSecrets } from "@/stores/outboard/pairing-secrets";
 import { createPairingStore, type PairingStore } from "@/stores/outboard/pairing-store";
 import { createTelemetryStore, type TelemetryStore } from "@/stores/outboard/telemetry-store";
 import { createProductStore, type ProductStore } from "@/stores/product-store";
@@ -44,7 +45,11 @@ export function createCoreStores(ports: Ports): CoreStores {
   const session = createSessionStore(ports, { writeQueue, phoneStorage, userStorage, systemStatus });
   const sync = createSyncEngine({ session, userStorage, systemStatus });
   const products = createProductStore({ userStorage, sync }, ports.createId);
-  const pairings = createPairingStore(ports.secrets, userStorage, products);
+  const pairings = createPairingStore(
+    createPairingSecrets(ports.secrets, phoneStorage),
+    userStorage,
+    products,
+  );
   const connection = createConnectionStore(ports.moduleLink, { pairings, products, systemStatus });
   systemStatus.onForeground(writeQueue.flush);
 
@@ -62,7 +67,7 @@ export function createCoreStores(ports: Ports): CoreStores {
     theme: createThemeStore(phoneStorage),
     account: createAccountStore({ userStorage, sync, session }, ports.region.units),
     location: createLocationStore(ports.location, systemStatus),
-    telemetry: createTelemetryStore({ userStorage, pairings, connection }),
-    alarms: createAlarmStore(ports, { userStorage, pairings, connection, systemStatus }),
+    telemetry: createTelemetryStore({ userStorage, products, pairings, connection }),
+    alarms: createAlarmStore(ports, { userStorage, products, pairings, connection, systemStatus }),
   };
 }

@@ -15,7 +15,7 @@ import { createEmitter } from "@/domain/emitter";
 import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
 import { parseUserInput, UserInputError } from "@/domain/user-input-error";
 import type { ReadableStore } from "@/stores/readable-store";
-import { createReplica, type SyncDependencies } from "@/stores/sync/replica";
+import { createReplica, type DeletionTest, type SyncDependencies } from "@/stores/sync/replica";
 
 export type ProductsById = ReadonlyMap<string, Product>;
 
@@ -27,6 +27,8 @@ export interface ProductStore extends ReadableStore<ProductsById> {
   remove(id: string): void;
   /** Fires for a product that is added on this phone. */
   onAdd(listener: Listener<Product>): Unsubscribe;
+  /** For deleting what else the phone stores about a product, also when another phone has deleted it. */
+  onDeletion(listener: Listener<DeletionTest>): Unsubscribe;
   getRecordPath(id: string): string;
 }
 
@@ -45,6 +47,7 @@ export function createProductStore(dependencies: SyncDependencies, createId: () 
   const replica = createReplica(dependencies, {
     name: "products",
     schema: productSchema,
+    isLazy: false,
     enqueueRecord(product) {
       enqueueAddition(product);
       enqueuePatch(product, productPatchSchema.parse(product));

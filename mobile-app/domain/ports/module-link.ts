@@ -38,6 +38,7 @@ export interface FirmwareTransferOptions {
 export interface ModuleLink {
   /** Asks for the permission if necessary, and resolves once the adapter's state is known. */
   requestAccess(): Promise<BluetoothState>;
+  /** Subscribing shows no permission prompt. */
   onBluetoothState(listener: Listener<BluetoothState>): Unsubscribe;
   /** Reports a module again when its signal changes, until unsubscribed. */
   scan(onModule: Listener<DiscoveredModule>, onError: Listener<Error>): Unsubscribe;

@@ -10,6 +10,7 @@ import type { Ports } from "@/domain/ports/ports";
 import { getAlarmWording } from "@/i18n/alarm-wording";
 import type { ConnectionStore, ReceivedSample } from "@/stores/outboard/connection-store";
 import type { PairingStore } from "@/stores/outboard/pairing-store";
+import type { ProductStore } from "@/stores/product-store";
 import type { ReadableStore } from "@/stores/readable-store";
 import type { StorageScope } from "@/stores/storage/storage-scope";
 import type { SystemStatusStore } from "@/stores/system-status-store";
@@ -29,6 +30,7 @@ export interface AlarmStore extends ReadableStore<AlarmState> {
 
 interface Dependencies {
   userStorage: StorageScope;
+  products: ProductStore;
   pairings: PairingStore;
   connection: ConnectionStore;
   systemStatus: SystemStatusStore;
@@ -36,7 +38,7 @@ interface Dependencies {
 
 export function createAlarmStore(
   { notifier, createId }: Pick<Ports, "notifier" | "createId">,
-  { userStorage, pairings, connection, systemStatus }: Dependencies,
+  { userStorage, products, pairings, connection, systemStatus }: Dependencies,
 ): AlarmStore {
   const events = userStorage.createCollection("alarm-events", alarmEventSchema);
   const store = createStore<AlarmState>(() => ({ active: [], history: [] }));
@@ -85,6 +87,9 @@ export function createAlarmStore(
 
   events.subscribe(deriveState);
   pairings.subscribe(deriveState);
+  products.onDeletion((isDeleted) =>
+    events.replaceAll(new Map([...events.getState()].filter(([, event]) => !isDeleted(event.productId)))),
+  );
   connection.onSample(applyAlarmCodes);
   systemStatus.subscribe(notifyInBackground);
 

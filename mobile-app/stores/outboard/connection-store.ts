@@ -45,11 +45,11 @@ export function createConnectionStore(
   const supervisor = createLinkSupervisor({ connect, disconnect });
   /** The outboard whose module the link is connected to. Without it, frames are dropped. */
   let linkedProductId: string | null = null;
-  let isPairing = false;
-  let isWatchingBluetooth = false;
+  /** Above 1 while a pairing that a later one has cancelled is still ending. */
+  let pendingPairingCount = 0;
 
   function getActiveId(): string | undefined {
-    return isPairing ? undefined : pairings.getState().activeOutboard?.id;
+    return pendingPairingCount > 0 ? undefined : pairings.getState().activeOutboard?.id;
   }
 
   async function connect(): Promise<void> {
@@ -75,16 +75,13 @@ export function createConnectionStore(
 
   function followActiveOutboard(): void {
     supervisor.stop();
-    if (!getActiveId()) return;
-    supervisor.start();
-    // Subscribing makes iOS ask for the Bluetooth permission, so it waits for the first pairing.
-    if (!isWatchingBluetooth) moduleLink.onBluetoothState((state) => state === "ready" && reconnect());
-    isWatchingBluetooth = true;
+    if (getActiveId()) supervisor.start();
   }
 
   pairings.subscribe((state, previous) => {
     if (state.activeOutboard?.id !== previous.activeOutboard?.id) followActiveOutboard();
   });
+  moduleLink.onBluetoothState((state) => state === "ready" && reconnect());
   moduleLink.onConnectionLost(supervisor.reportLoss);
   moduleLink.onFrame((sample) => {
     if (linkedProductId === null) return;
@@ -102,12 +99,19 @@ export function createConnectionStore(
     onSample: samples.subscribe,
     onModuleInfo: moduleInfos.subscribe,
     async pair(productId, { bleId, name }, code) {
-      isPairing = true;
+      pendingPairingCount += 1;
       supervisor.stop();
       try {
-        await pairings.add(productId, { name, ...(await moduleLink.pair(bleId, code)) });
+        const module = { name, ...(await moduleLink.pair(bleId, code)) };
+        if (!products.getState().has(productId)) {
+          throw new ModuleLinkError("cancelled", `productId "${productId}" was removed during the pairing`);
+        }
+        await pairings.add(productId, module);
+      } catch (error) {
+        if (pendingPairingCount === 1) disconnect();
+        throw error;
       } finally {
-        isPairing = false;
+        pendingPairingCount -= 1;
         followActiveOutboard();
       }
     },

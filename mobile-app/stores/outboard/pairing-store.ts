@@ -37,10 +37,7 @@ export interface PairingStore extends ReadableStore<PairingState> {
   select(productId: string): void;
 }
 
-function getSecretKey(productId: string): string {
-  return `pairing.${productId}`;
-}
-
+/** The keys of `secrets` are product ids. */
 export function createPairingStore(
   secrets: SecretStorage,
   userStorage: StorageScope,
@@ -68,10 +65,15 @@ export function createPairingStore(
 
   async function remove(productId: string): Promise<void> {
     pairings.remove(productId);
-    await secrets.delete(getSecretKey(productId));
+    await secrets.delete(productId);
   }
 
   for (const source of [products, pairings, selectedId]) source.subscribe(deriveState);
+  products.onDeletion((isDeleted) => {
+    // A secret that stays behind is never read.
+    for (const productId of [...pairings.getState().keys()].filter(isDeleted))
+      remove(productId).catch(() => {});
+  });
 
   return {
     ...store,
@@ -81,11 +83,11 @@ export function createPairingStore(
     removeAll: async () => void (await Promise.all([...pairings.getState().keys()].map(remove))),
     async readCredentials(productId) {
       const pairing = findPairing(productId);
-      const secret = await secrets.read(getSecretKey(productId));
+      const secret = await secrets.read(productId);
       return pairing && secret ? { bleId: pairing.bleId, secret } : null;
     },
     async add(productId, { name, credentials, info }) {
-      await secrets.write(getSecretKey(productId), credentials.secret);
+      await secrets.write(productId, credentials.secret);
       // A module is fitted to one outboard at a time.
       for (const { id, moduleId } of products.getState().values()) {
         if (id !== productId && moduleId === info.moduleId) products.update(id, { moduleId: null });

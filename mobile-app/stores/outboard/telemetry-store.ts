@@ -5,6 +5,7 @@ import { createStore } from "zustand/vanilla";
 import { applySample, createTelemetryState, type TelemetryState } from "@/domain/telemetry/telemetry-state";
 import type { ConnectionStore } from "@/stores/outboard/connection-store";
 import type { PairingStore } from "@/stores/outboard/pairing-store";
+import type { ProductStore } from "@/stores/product-store";
 import type { ReadableStore } from "@/stores/readable-store";
 import type { StorageScope } from "@/stores/storage/storage-scope";
 
@@ -28,11 +29,17 @@ export interface TelemetryStore extends ReadableStore<TelemetryState> {
 
 interface Dependencies {
   userStorage: StorageScope;
+  products: ProductStore;
   pairings: PairingStore;
   connection: ConnectionStore;
 }
 
-export function createTelemetryStore({ userStorage, pairings, connection }: Dependencies): TelemetryStore {
+export function createTelemetryStore({
+  userStorage,
+  products,
+  pairings,
+  connection,
+}: Dependencies): TelemetryStore {
   const store = createStore<TelemetryState>(() => createTelemetryState([]));
   const lastReadings = userStorage.createCollection("last-readings", lastReadingSchema);
 
@@ -54,6 +61,10 @@ export function createTelemetryStore({ userStorage, pairings, connection }: Depe
     if (activeOutboard?.id !== previous.activeOutboard?.id) resetTelemetry(activeOutboard);
   });
   userStorage.subscribe(() => resetTelemetry(pairings.getState().activeOutboard));
+  products.onDeletion((isDeleted) => {
+    for (const productId of [...lastReadings.getState().keys()].filter(isDeleted))
+      lastReadings.remove(productId);
+  });
   connection.onSample(({ productId, sample, receivedAtMs }) => {
     store.setState(applySample(store.getState(), sample, receivedAtMs), true);
     const savedAtMs = lastReadings.getState().get(productId)?.receivedAtMs ?? 0;

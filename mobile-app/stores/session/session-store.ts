@@ -28,6 +28,8 @@ export type SessionState = z.infer<typeof sessionStateSchema>;
 
 export interface SessionStore extends ReadableStore<SessionState> {
   api: SessionApi;
+  /** False from the start of a sign-out, while the status is still "signedIn". */
+  isAuthenticated(): boolean;
   /** Opens the stored session and its data, without any network call. */
   restore(): Promise<void>;
   requestCode(email: string): Promise<void>;
@@ -60,15 +62,16 @@ export function createSessionStore(
   const revocation = createTokenRevocation(ports);
   const startEvents = createEmitter<User>();
   const signOutEvents = createEmitter();
-  const api = createSessionApi(apiClient, () => token, expire);
+  const api = createSessionApi(apiClient, () => token, expireSession);
   let token: string | undefined;
 
-  function clearToken(): Promise<void> {
+  async function clearToken(): Promise<void> {
     token = undefined;
-    return secrets.delete(TOKEN_KEY);
+    // A token that stays behind is never read, and `restore` tries to delete it again.
+    await secrets.delete(TOKEN_KEY).catch(() => {});
   }
 
-  function expire(): void {
+  function expireSession(): void {
     const current = state.getState();
     if (current.status !== "signedIn") return;
     state.set({ ...current, status: "expired" });
@@ -80,15 +83,22 @@ export function createSessionStore(
     if (current.status === "signedIn") token = (await secrets.read(TOKEN_KEY).catch(() => null)) ?? undefined;
     // The iOS keychain outlives a reinstallation.
     else void clearToken();
-    if (token === undefined) expire();
+    if (token === undefined) expireSession();
     await userStorage.open("userId" in current ? getUserNamespace(current.userId) : GUEST_NAMESPACE);
     void revocation.revokePending();
+  }
+
+  function beginSignOut(): void {
+    token = undefined;
+    signOutEvents.emit();
   }
 
   async function start({ token: newToken, user }: Session): Promise<void> {
     await secrets.write(TOKEN_KEY, newToken);
     const namespace = getUserNamespace(user.id);
     if (userStorage.getState().namespace !== namespace) {
+      // After a 401, another user can sign in while the previous user's data is open.
+      if ("userId" in state.getState()) beginSignOut();
       await moveNamespace(writeQueue, GUEST_NAMESPACE, namespace);
       await userStorage.open(namespace);
     }
@@ -97,7 +107,7 @@ export function createSessionStore(
     startEvents.emit(user);
   }
 
-  async function close(): Promise<void> {
+  async function closeSession(): Promise<void> {
     await clearToken();
     await userStorage.open(GUEST_NAMESPACE);
     state.reset();
@@ -108,6 +118,7 @@ export function createSessionStore(
   return {
     ...state,
     api,
+    isAuthenticated: () => token !== undefined && state.getState().status === "signedIn",
     restore,
     start,
     onStart: startEvents.subscribe,
@@ -118,14 +129,13 @@ export function createSessionStore(
     verifyCode: async (email, code) => start(await api.post("/auth/verify", { email, code }, sessionSchema)),
     async signOut() {
       if (token) await revocation.add(token);
-      token = undefined;
-      signOutEvents.emit();
-      await close();
+      beginSignOut();
+      await closeSession();
       void revocation.revokePending();
     },
     async erase() {
       const { namespace } = userStorage.getState();
-      await close();
+      await closeSession();
       if (namespace) await deleteNamespace(writeQueue, namespace);
     },
   };

@@ -3,6 +3,7 @@ import type { Ports } from "@/domain/ports/ports";
 
 const SECRET_KEY = "session.unrevoked-tokens";
 
+/** Neither method rejects. */
 export interface TokenRevocation {
   /** Keeps `token` until the server has revoked it, so that signing out works offline. */
   add(token: string): Promise<void>;
@@ -21,21 +22,35 @@ export function createTokenRevocation({
     return tokens.length > 0 ? secrets.write(SECRET_KEY, tokens.join(" ")) : secrets.delete(SECRET_KEY);
   }
 
-  async function revokeToken(token: string): Promise<void> {
+  /** Resolves to whether the server no longer accepts `token`. */
+  async function revokeToken(token: string): Promise<boolean> {
     try {
       await apiClient.send({ method: "POST", path: "/auth/sign-out", token });
+      return true;
     } catch (error) {
       const failure = getRequestFailure(error);
-      const isAlreadyRevoked = failure.kind === "refused" && failure.status === 401;
-      if (!isAlreadyRevoked) return;
+      return failure.kind === "refused" && failure.status === 401;
     }
-    await writeTokens((await readTokens()).filter((other) => other !== token));
   }
 
   return {
-    add: async (token) => writeTokens([...(await readTokens()), token]),
+    async add(token) {
+      try {
+        await writeTokens([...(await readTokens()), token]);
+      } catch {
+        // The token cannot be stored for a retry, so it gets one attempt.
+        void revokeToken(token);
+      }
+    },
     async revokePending() {
-      for (const token of await readTokens()) await revokeToken(token);
+      try {
+        for (const token of await readTokens()) {
+          if (await revokeToken(token))
+            await writeTokens((await readTokens()).filter((other) => other !== token));
+        }
+      } catch {
+        // The secret storage still holds the tokens for the next call.
+      }
     },
   };
 }

@@ -1,6 +1,11 @@
 import type * as z from "zod";
 import { createStore } from "zustand/vanilla";
 import type { ReadableStore } from "@/stores/readable-store";
+import {
+  type CollectionOptions,
+  createStoredCollection,
+  type StoredCollection,
+} from "@/stores/storage/stored-collection";
 import { deserializeValue, serializeValue } from "@/stores/storage/stored-format";
 import type { WriteQueue } from "@/stores/storage/write-queue";
 
@@ -8,13 +13,6 @@ export interface StoredValue<T> extends ReadableStore<T> {
   set(value: T): void;
   /** Deletes the stored value and returns to the default. */
   reset(): void;
-}
-
-export interface StoredCollection<T> extends ReadableStore<ReadonlyMap<string, T>> {
-  put(id: string, record: T): void;
-  remove(id: string): void;
-  /** Stores only the records whose identity changed. */
-  replaceAll(records: ReadonlyMap<string, T>): void;
 }
 
 export interface ScopeState {
@@ -28,9 +26,18 @@ export interface ScopeState {
 export interface StorageScope extends ReadableStore<ScopeState> {
   createValue<T>(name: string, schema: z.ZodType<T>, defaultValue: T): StoredValue<T>;
   /** Stores each record under a key of its own. */
-  createCollection<T>(name: string, schema: z.ZodType<T>): StoredCollection<T>;
+  createCollection<T>(name: string, schema: z.ZodType<T>, options?: CollectionOptions): StoredCollection<T>;
   /** Replaces the state of every value and collection with what `namespace` holds. */
   open(namespace: string): Promise<void>;
+}
+
+/** The entries whose key starts with `prefix`, keyed by the rest of it. */
+function selectByPrefix(entries: ReadonlyMap<string, string>, prefix: string): Map<string, string> {
+  const selectedEntries = new Map<string, string>();
+  entries.forEach((text, key) => {
+    if (key.startsWith(prefix)) selectedEntries.set(key.slice(prefix.length), text);
+  });
+  return selectedEntries;
 }
 
 export function createStorageScope(writeQueue: WriteQueue): StorageScope {
@@ -73,42 +80,27 @@ export function createStorageScope(writeQueue: WriteQueue): StorageScope {
     };
   }
 
-  function createCollection<T>(name: string, schema: z.ZodType<T>): StoredCollection<T> {
-    const store = createStore<ReadonlyMap<string, T>>(() => new Map());
+  function createCollection<T>(
+    name: string,
+    schema: z.ZodType<T>,
+    options: CollectionOptions = { isLazy: false },
+  ): StoredCollection<T> {
     const recordPrefix = `${name}/`;
-    loaders.push((entries) => {
-      const records = new Map<string, T>();
-      for (const [key, text] of entries) {
-        const record = key.startsWith(recordPrefix) ? readValue(key, text, schema) : undefined;
-        if (record !== undefined) records.set(key.slice(recordPrefix.length), record);
-      }
-      store.setState(records, true);
-    });
-
-    function replaceAll(records: ReadonlyMap<string, T>): void {
-      const previous = store.getState();
-      for (const id of previous.keys()) if (!records.has(id)) enqueueWrite(recordPrefix + id, null);
-      for (const [id, record] of records) {
-        if (record !== previous.get(id)) enqueueWrite(recordPrefix + id, serializeValue(record));
-      }
-      store.setState(records, true);
-    }
-
-    return {
-      ...store,
-      replaceAll,
-      put: (id, record) => replaceAll(new Map(store.getState()).set(id, record)),
-      remove(id) {
-        const records = new Map(store.getState());
-        if (records.delete(id)) replaceAll(records);
+    const { collection, load } = createStoredCollection<T>(
+      {
+        parseRecord: (id, text) => readValue(recordPrefix + id, text, schema),
+        writeRecord: (id, record) =>
+          enqueueWrite(recordPrefix + id, record === null ? null : serializeValue(record)),
       },
-    };
+      options,
+    );
+    loaders.push((entries) => load(selectByPrefix(entries, recordPrefix)));
+    return collection;
   }
 
   async function open(namespace: string): Promise<void> {
     const prefix = `${namespace}/`;
-    const storedEntries = await writeQueue.readEntries(prefix);
-    const entries = new Map([...storedEntries].map(([key, text]) => [key.slice(prefix.length), text]));
+    const entries = selectByPrefix(await writeQueue.readEntries(prefix), prefix);
     keyPrefix = prefix;
     unreadableKeys = [];
     for (const load of loaders) load(entries);

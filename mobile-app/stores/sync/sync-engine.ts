@@ -56,7 +56,7 @@ export function createSyncEngine({ session, userStorage, systemStatus }: Depende
   async function runOnce(): Promise<void> {
     isRunScheduled = false;
     clearTimeout(retryTimer);
-    if (session.getState().status !== "signedIn" || !systemStatus.getState().isOnline) return;
+    if (!session.isAuthenticated() || !systemStatus.getState().isOnline) return;
     const shouldRefresh = isRefreshDue;
     isRefreshDue = false;
     try {

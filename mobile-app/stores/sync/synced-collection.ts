@@ -3,6 +3,9 @@ import { parseUserInput, UserInputError } from "@/domain/user-input-error";
 import type { ReadableStore } from "@/stores/readable-store";
 import { createReplica, type SyncDependencies } from "@/stores/sync/replica";
 
+/** Validating more records than this would delay the first screen. */
+const MAX_EAGER_RECORD_COUNT = 2_000;
+
 /** Records that are written on the phone first and reach the server through the outbox. */
 export interface SyncedCollection<T extends SyncedRecord> extends ReadableStore<ReadonlyMap<string, T>> {
   /** Creates or replaces a record. Throws `UserInputError` if it is invalid or the collection is full. */
@@ -18,7 +21,12 @@ export function createSyncedCollection<T extends SyncedRecord>(
   getLabel: (record: T) => string,
 ): SyncedCollection<T> {
   const { sync } = dependencies;
-  const replica = createReplica(dependencies, { name, schema, enqueueRecord });
+  const replica = createReplica(dependencies, {
+    name,
+    schema,
+    isLazy: maxCount > MAX_EAGER_RECORD_COUNT,
+    enqueueRecord,
+  });
 
   function enqueueRecord(record: T): void {
     const path = replica.getRecordPath(record.id);

@@ -161,3 +161,46 @@ it("keeps the last battery level across a restart", async () => {
 
   expect(stores.telemetry.getState().readings.socPct).toBe(61);
 });
+
+it("delivers no frame of the first outboard when the selection changes during its attempt", async () => {
+  const phone = await launchConnectedPhone();
+  const second = await phone.addPairedOutboard({ serial: "SECOND01", module: SIMULATED_MODULES[1] });
+  const productIds = new Set();
+  phone.stores.connection.onSample(({ productId }) => productIds.add(productId));
+  phone.stores.pairings.select(phone.outboard.id);
+  await vi.advanceTimersByTimeAsync(50);
+
+  phone.stores.pairings.select(second.id);
+  await vi.advanceTimersByTimeAsync(5_000);
+
+  expect([...productIds]).toEqual([second.id]);
+});
+
+function startPairing({ stores }, productId) {
+  const module = SIMULATED_MODULES[1];
+  return stores.connection.pair(productId, module, module.code).then(
+    () => "paired",
+    () => "failed",
+  );
+}
+
+it("completes a pairing that replaces a pending one", async () => {
+  const phone = await launchConnectedPhone();
+  const { id } = phone.stores.products.add("Leeway 3", "SECOND01");
+
+  const pairings = [startPairing(phone, id), startPairing(phone, id)];
+  await vi.advanceTimersByTimeAsync(FIRST_FRAME_DELAY_MS);
+
+  expect(await Promise.all(pairings)).toEqual(["failed", "paired"]);
+});
+
+it("keeps nothing of a pairing that ends after sign-out", async () => {
+  const phone = await launchConnectedPhone();
+  void startPairing(phone, phone.stores.products.add("Leeway 3", "SECOND01").id);
+
+  await phone.stores.session.signOut();
+  await vi.advanceTimersByTimeAsync(FIRST_FRAME_DELAY_MS);
+
+  expect([...phone.storage.entries.keys()].filter((key) => key.startsWith("guest/"))).toEqual([]);
+  expect(phone.simulator.isConnected()).toBe(false);
+});

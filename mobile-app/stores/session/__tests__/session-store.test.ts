@@ -133,3 +133,47 @@ it("moves a guest's settings into an existing account and keeps the account's ot
 
   expect(phone.stores.account.getState()).toMatchObject({ displayName: "Skipper", units: "nautical" });
 });
+
+it.each(["read", "write", "delete"])("signs out when the keychain rejects each %s", async (operation) => {
+  const phone = await launchWithProduct();
+  const token = await phone.ports.secrets.read("session.token");
+  vi.spyOn(phone.ports.secrets, operation).mockRejectedValue(new Error("keychain unavailable"));
+
+  await phone.stores.session.signOut();
+  await vi.advanceTimersByTimeAsync(1);
+
+  expect(phone.stores.session.getState().status).toBe("signedOut");
+  expect((await requestAccount(phone, token)).status).toBe(401);
+});
+
+it("launches without an unhandled rejection when the keychain is unavailable", async () => {
+  const reject = () => Promise.reject(new Error("keychain unavailable"));
+
+  const { stores } = await launchPhone({
+    ports: { secrets: { read: reject, write: reject, delete: reject } },
+  });
+  await vi.advanceTimersByTimeAsync(1);
+
+  expect(stores.session.getState().status).toBe("signedOut");
+});
+
+it("does not send a write that is made during sign-out", async () => {
+  const { stores, server } = await launchWithProduct();
+  stores.session.onSignOut(() => stores.products.add("Leeway 3", "PENDING1"));
+  server.requests.length = 0;
+
+  await stores.session.signOut();
+  await vi.advanceTimersByTimeAsync(1);
+
+  expect(server.requests).not.toContain("POST /products");
+});
+
+it("removes an expired user's synced data when another user signs in", async () => {
+  const phone = await launchWithProduct();
+  phone.stores.session.api.reportUnauthorized();
+
+  await phone.signIn("other@example.com");
+  await phone.stores.writeQueue.flush();
+
+  expect([...phone.storage.entries.values()].join()).not.toContain("AB12CD34");
+});

@@ -112,3 +112,45 @@ it("moves a guest's records into the account", async () => {
 
   expect(await phone.server.readAsUser("/trips")).toMatchObject([{ name: "As a guest" }]);
 });
+
+it("drops a pending change to a product that another phone has deleted", async () => {
+  const phone = await launchSignedIn();
+  const { id } = phone.stores.products.add("Leeway 6", "AB12CD34");
+  await phone.stores.sync.synchronize();
+  const otherPhone = await launchSignedIn(phone.server);
+  otherPhone.stores.products.remove(id);
+  await otherPhone.stores.sync.synchronize();
+
+  phone.stores.products.update(id, { controlFw: "2.0.0" });
+  await phone.stores.sync.synchronize();
+
+  expect(phone.stores.sync.outbox.listEntries()).toEqual([]);
+  expect(phone.stores.products.getState().size).toBe(0);
+});
+
+function replaceTripList({ ports: { apiClient } }, body) {
+  const { send } = apiClient;
+  vi.spyOn(apiClient, "send").mockImplementation(async (request) =>
+    request.path === "/trips" ? { status: 200, body, etag: '"1"' } : send(request),
+  );
+}
+
+it("loads the other records of a list that has an invalid one", async () => {
+  const phone = await launchSignedIn();
+  const validTrip = buildTrip();
+  replaceTripList(phone, [null, { ...buildTrip(), waypoints: "invalid" }, validTrip]);
+
+  await phone.stores.sync.synchronize();
+
+  expect([...phone.stores.trips.getState().values()]).toEqual([validTrip]);
+});
+
+it("keeps the phone's copy of a record that is invalid on the server", async () => {
+  const phone = await launchSignedIn();
+  const trip = phone.stores.trips.save(buildTrip());
+  replaceTripList(phone, [{ ...trip, waypoints: "invalid" }]);
+
+  await phone.stores.sync.synchronize();
+
+  expect(phone.stores.trips.getState().get(trip.id)).toEqual(trip);
+});
