@@ -114,6 +114,10 @@ export function updateRecorder(
     (hasTimedOut(state.outing, nowMs) || state.outing.summary.productId !== context.productId);
   const ended = isOver ? endOuting(state, "timeout", nowMs) : { state, events: [] };
   const applied = applyInput(ended.state, input, context, nowMs);
-  const assessed = assessOuting(applied.state, context, nowMs);
+  // While frames arrive, the next one assesses the position, which saves half of the estimates.
+  const canAwaitFrame = input.kind === "positions" && getLiveReadings(applied.state, nowMs) !== null;
+  const assessed = canAwaitFrame
+    ? { state: applied.state, events: [] }
+    : assessOuting(applied.state, context, nowMs);
   return { state: assessed.state, events: [...ended.events, ...applied.events, ...assessed.events] };
 }
