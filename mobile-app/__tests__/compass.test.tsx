@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { launchLakePhone, MEERSBURG } from "../../dev/testing/lake-phone";
-import { advanceTimers, navigate, press, renderGuestApp } from "../../dev/testing/render-app";
+import { advanceTimers, navigate, press, renderGuestApp, restartApp } from "../../dev/testing/render-app";
 
 jest.useFakeTimers({ now: new Date(2026, 5, 20) });
 
@@ -33,6 +33,16 @@ it("adds the declination for the true heading", async () => {
   await press("True");
 
   expect(screen.getByLabelText("Heading 2 degrees, north, True")).toBeOnTheScreen();
+});
+
+it("keeps the chosen north reference after a restart", async () => {
+  const phone = await openCompass();
+  await press("True");
+
+  await restartApp(phone);
+  await navigate("Compass");
+
+  expect(screen.getByRole("radio", { name: "True" })).toBeChecked();
 });
 
 it("stays magnetic and explains why when there is no position", async () => {
@@ -84,6 +94,20 @@ it("explains that the phone has no compass", async () => {
   await navigate("Compass");
 
   expect(screen.getByText("No compass on this phone")).toBeOnTheScreen();
+});
+
+it("shows the heading once a sensor that failed to start delivers one", async () => {
+  const phone = await launchLakePhone();
+  phone.device.state.hasCompass = false;
+  await renderGuestApp(phone);
+  await navigate("Compass");
+  phone.device.state.hasCompass = true;
+  act(() => phone.setInBackground(true));
+  await act(async () => phone.setInBackground(false));
+
+  act(() => phone.device.emitHeading(90, true));
+
+  expect(screen.getByLabelText("Heading 90 degrees, east, Magnetic")).toBeOnTheScreen();
 });
 
 it("stops its watches when the user leaves", async () => {

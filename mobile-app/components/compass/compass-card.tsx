@@ -4,8 +4,17 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "
 import Svg, { Path } from "react-native-svg";
 import { CompassRose } from "@/components/compass/compass-rose";
 import { useDebouncedValue } from "@/components/places/use-debounced-value";
-import { AppText, MetricValue, SPACE, TRANSITION_MS, useAnnouncement, useColors } from "@/design-system";
+import {
+  AppText,
+  MetricValue,
+  SPACE,
+  TRANSITION_MS,
+  useAnnouncement,
+  useColors,
+  useWidth,
+} from "@/design-system";
 import { getCompassPoint } from "@/domain/compass/compass-point";
+import type { NorthReference } from "@/domain/compass/north-reference";
 import { getAngleDifferenceDeg } from "@/domain/geo/geodesy";
 import { MISSING_VALUE } from "@/domain/units/formatter";
 import { t } from "@/i18n";
@@ -13,7 +22,8 @@ import { t } from "@/i18n";
 /** A screen reader speaks the compass point once it has been held this long. */
 const ANNOUNCEMENT_DELAY_MS = 1_500;
 
-export type NorthReference = "magnetic" | "true";
+/** The share of the card's width that lies inside the ring of labels. */
+const READOUT_WIDTH_RATIO = 0.6;
 
 interface CompassCardProps {
   /** Null before the first reading. */
@@ -41,6 +51,8 @@ function RotatingRose({ headingDeg }: { headingDeg: number }): ReactElement {
 
 export function CompassCard({ headingDeg, reference }: CompassCardProps): ReactElement {
   const colors = useColors();
+  const [width, onLayout] = useWidth();
+  const readoutWidth = width && width * READOUT_WIDTH_RATIO;
   const point = headingDeg === null ? null : getCompassPoint(headingDeg);
   const degrees = Math.round(headingDeg ?? 0) % 360;
   const referenceName = t(`compass.references.${reference}`);
@@ -55,13 +67,18 @@ export function CompassCard({ headingDeg, reference }: CompassCardProps): ReactE
       })
     : t("compass.waiting");
   return (
-    <View accessible role="img" aria-label={spokenText} style={styles.card}>
+    <View accessible role="img" aria-label={spokenText} onLayout={onLayout} style={styles.card}>
       <RotatingRose headingDeg={headingDeg ?? 0} />
       <Svg width={22} height={22} viewBox="0 0 22 22" style={styles.lubberMark}>
         <Path d="M0 0h22L11 22z" fill={colors.water.accent} />
       </Svg>
-      <View style={styles.readout}>
-        <MetricValue value={point ? `${degrees}°` : MISSING_VALUE} unit="" size="main" />
+      <View style={[styles.readout, { maxWidth: readoutWidth }]}>
+        <MetricValue
+          value={point ? `${degrees}°` : MISSING_VALUE}
+          unit=""
+          size="main"
+          maxWidth={readoutWidth}
+        />
         <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.caption}>
           {point ? `${t(`compass.points.${point}.short`)} · ${referenceName}` : t("compass.waiting")}
         </AppText>
@@ -81,6 +98,6 @@ const styles = StyleSheet.create({
     marginVertical: SPACE.m,
   },
   lubberMark: { position: "absolute", top: -SPACE.m },
-  readout: { maxWidth: "62%", alignItems: "center" },
+  readout: { alignItems: "center" },
   caption: { textAlign: "center" },
 });

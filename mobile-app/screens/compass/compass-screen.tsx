@@ -1,12 +1,15 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { StackPage } from "@/components/common/page";
 import { useNow } from "@/components/common/use-now";
-import { CompassCard, type NorthReference } from "@/components/compass/compass-card";
+import { CompassCard } from "@/components/compass/compass-card";
 import { CompassIllustration } from "@/components/compass/compass-illustration";
 import { PositionCards } from "@/components/compass/position-cards";
 import { useDebouncedValue } from "@/components/places/use-debounced-value";
+import { useStores } from "@/composition/app-context";
 import { useLinkOpener } from "@/composition/use-link-opener";
 import { ChoiceTabs, EmptyState, Notice, useAnnouncement } from "@/design-system";
+import { northReferenceSchema } from "@/domain/compass/north-reference";
 import { getDeclinationDeg, getTrueHeadingDeg } from "@/domain/compass/true-heading";
 import { t } from "@/i18n";
 import { useMagneticHeading } from "@/screens/compass/use-heading";
@@ -15,14 +18,14 @@ import { usePosition } from "@/screens/location/use-position";
 /** The sensor's accuracy can change several times a second. */
 const CALIBRATION_DEBOUNCE_MS = 2_000;
 const MAX_POSITION_AGE_MS = 30_000;
-const REFERENCES = ["magnetic", "true"] as const;
 
 export function CompassScreen(): ReactElement {
   const openLink = useLinkOpener();
   const nowMs = useNow(5_000);
   const { position, permission, requestPermission } = usePosition();
   const { magneticDeg, isAccurate, isUnavailable } = useMagneticHeading();
-  const [reference, setReference] = useState<NorthReference>("magnetic");
+  const { northReference } = useStores();
+  const reference = useStore(northReference);
   const needsCalibration = useDebouncedValue(!isAccurate, CALIBRATION_DEBOUNCE_MS, false);
   useAnnouncement(needsCalibration ? t("compass.calibrate.title") : null);
 
@@ -51,11 +54,14 @@ export function CompassScreen(): ReactElement {
             }
             reference={declinationDeg === null ? "magnetic" : "true"}
           />
-          <ChoiceTabs<NorthReference>
+          <ChoiceTabs
             label={t("compass.reference")}
-            options={REFERENCES.map((value) => ({ value, label: t(`compass.references.${value}`) }))}
+            options={northReferenceSchema.options.map((value) => ({
+              value,
+              label: t(`compass.references.${value}`),
+            }))}
             value={reference}
-            onChange={setReference}
+            onChange={northReference.set}
           />
           {needsCalibration && (
             <Notice

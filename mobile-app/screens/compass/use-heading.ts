@@ -28,6 +28,7 @@ export function useMagneticHeading(): HeadingState {
         (reading) => {
           setMagneticDeg(Math.round(reading.magneticDeg) % 360);
           setIsAccurate(reading.isAccurate);
+          setIsUnavailable(false);
         },
         () => setIsUnavailable(true),
       );
