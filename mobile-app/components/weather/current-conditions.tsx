@@ -50,8 +50,9 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "flex-end",
     justifyContent: "space-between",
-    gap: SPACE.s,
+    gap: SPACE.m,
   },
   sky: { flexShrink: 1 },
-  wind: { alignItems: "flex-end", gap: SPACE.xs },
+  // Left-aligned, so that it lines up with the temperature when it wraps under it.
+  wind: { gap: SPACE.xs },
 });

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { type DayViewModel, WIND_APPEARANCE } from "@/components/weather/weather-view-model";
-import { AppText, Icon, RADIUS, SPACE, Touchable, useColors } from "@/design-system";
+import { AppText, Icon, MIN_TOUCH_SIZE, RADIUS, SPACE, Touchable, useColors } from "@/design-system";
 import { t } from "@/i18n";
+
+/** The gap is inside each touch target, so that six targets fit a screen 320 points wide. */
+const TILE_INSET = 2;
 
 interface DayTabsProps {
   days: readonly DayViewModel[];
@@ -10,29 +13,29 @@ interface DayTabsProps {
   onSelect(startMs: number): void;
 }
 
+/** Shows every day at once: in one row, or in two with large text. */
 export function DayTabs({ days, selectedStartMs, onSelect }: DayTabsProps): ReactElement {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = days.length * MIN_TOUCH_SIZE * fontScale <= width - 2 * SPACE.margin;
+  const columnCount = fitsOneRow ? days.length : Math.ceil(days.length / 2);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      <View role="radiogroup" aria-label={t("weather.days")} style={styles.days}>
-        {days.map(({ startMs, name, maxTemperature, windLevel, spokenText }) => {
-          const isSelected = startMs === selectedStartMs;
-          const color = isSelected ? colors.primaryForeground : colors.foreground;
-          const { icon, tone } = WIND_APPEARANCE[windLevel];
-          return (
-            <Touchable
-              key={startMs}
-              role="radio"
-              aria-label={spokenText}
-              aria-checked={isSelected}
-              onPress={() => onSelect(startMs)}
-              style={[styles.day, { backgroundColor: isSelected ? colors.primary : colors.card }]}
-            >
+    <View role="radiogroup" aria-label={t("weather.days")} style={styles.days}>
+      {days.map(({ startMs, name, maxTemperature, windLevel, spokenText }) => {
+        const isSelected = startMs === selectedStartMs;
+        const color = isSelected ? colors.primaryForeground : colors.foreground;
+        const { icon, tone } = WIND_APPEARANCE[windLevel];
+        return (
+          <Touchable
+            key={startMs}
+            role="radio"
+            aria-label={spokenText}
+            aria-checked={isSelected}
+            onPress={() => onSelect(startMs)}
+            // Rounded down, because a sum just above 100 % would wrap the last day.
+            style={[styles.day, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}
+          >
+            <View style={[styles.tile, { backgroundColor: isSelected ? colors.primary : colors.card }]}>
               <AppText variant="tag" color={color}>
                 {name}
               </AppText>
@@ -42,25 +45,17 @@ export function DayTabs({ days, selectedStartMs, onSelect }: DayTabsProps): Reac
                   {maxTemperature}
                 </AppText>
               </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -SPACE.margin },
-  content: { flexGrow: 1, paddingHorizontal: SPACE.margin },
-  days: { flexGrow: 1, flexDirection: "row", gap: 6 },
-  day: {
-    flexGrow: 1,
-    minWidth: 54,
-    alignItems: "center",
-    paddingVertical: SPACE.s,
-    paddingHorizontal: SPACE.xs,
-    borderRadius: RADIUS.tile,
-  },
-  temperature: { flexDirection: "row", alignItems: "center", gap: 2 },
+  days: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_INSET },
+  day: { flexGrow: 1, padding: TILE_INSET },
+  tile: { flexGrow: 1, alignItems: "center", paddingVertical: SPACE.s, borderRadius: RADIUS.tile },
+  temperature: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center" },
 });

@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    // Keeps the wind in its column when large text wraps it to a second line.
+    justifyContent: "flex-end",
     gap: SPACE.s,
     paddingHorizontal: SPACE.card,
     paddingVertical: SPACE.s,
