@@ -68,6 +68,20 @@ it("offers a choice between places of the same name while location is denied", a
   expect(screen.getAllByRole("button", { name: / km$/ })[0]).toHaveTextContent(/Inselwerft Aeschach/);
 });
 
+it("names the typed place that a dealer's distance is measured from", async () => {
+  await renderGuestApp(await launchLakePhone("denied"));
+  await openDealers();
+  await press("Type a place");
+  await typeText("Town or village", "Meersburg");
+  await advanceTimers(1_010);
+  await press("Meersburg");
+  await advanceTimers(10);
+
+  await press(DEALER_A);
+
+  expect(screen.getByText(/^[\d.]+ km from Meersburg$/)).toBeOnTheScreen();
+});
+
 it.each([
   ["Call", /^tel:\+498999998110$/],
   ["E-mail", /^mailto:service@seewind\.example\?/],

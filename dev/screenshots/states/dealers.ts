@@ -1,4 +1,4 @@
-import { setLocationPermission } from "../location-steps";
+import { searchPlace, setLocationPermission } from "../location-steps";
 import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 const DEALER_NAME = "Seewind Bootstechnik";
@@ -37,7 +37,22 @@ export const STATES: ScreenshotState[] = [
     },
   },
   { name: "dealers-detail-preferred", prepare: preferDealer },
-  { name: "dealers-profile", prepare: openProfile },
+  {
+    name: "dealers-detail-typed-place",
+    async prepare(app) {
+      await openDealers(app);
+      await searchPlace(app, "Friedrichshafen");
+      await app.press(/^Friedrichshafen/);
+      await app.press("Buchhorn E-Marine");
+    },
+  },
+  {
+    name: "dealers-profile",
+    async prepare(app) {
+      await openProfile(app);
+      await app.page.getByText("Find another dealer").scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: "dealers-contact",
     async prepare(app) {

@@ -6,7 +6,7 @@ import { t } from "@/i18n";
 /** The margins, the back button and the gaps of the header row. */
 const HEADER_FRAME_WIDTH = 100;
 /** A one-word title, at the default text size. */
-const TITLE_WIDTH = 110;
+const TITLE_WIDTH = 106;
 const MAX_TITLE_SCALE = 1.4;
 
 interface PlaceButtonProps {
@@ -19,14 +19,14 @@ interface PlaceButtonProps {
 export function PlaceButton({ name, onPress }: PlaceButtonProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const maxWidth = width - HEADER_FRAME_WIDTH - TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE);
-  const label = name === null ? t("places.nearMe") : name;
+  const label = name === null ? t("places.position") : name;
   return (
     <Touchable
       aria-label={label ? t("places.changePlace", { name: label }) : t("places.title")}
       onPress={() => onPress()}
       style={[styles.button, { maxWidth, backgroundColor: useColors().card }]}
     >
-      <Icon name={name === null ? "near-me" : "place"} size={18} />
+      <Icon name={name === null ? "near-me" : "place"} size={16} />
       <AppText variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
         {label ?? t("places.choosePlace")}
       </AppText>
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.gap,
     borderRadius: RADIUS.round,
   },
   label: { flexShrink: 1 },

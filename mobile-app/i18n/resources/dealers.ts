@@ -10,6 +10,7 @@ export const dealers = {
   },
   authorised: "Authorised",
   distance: "{{distance}} away",
+  distanceFrom: "{{distance}} from {{name}}",
   call: "Call",
   email: "E-mail",
   emailSubject: "Question about my Leeway outboard",

@@ -20,10 +20,15 @@ import { t } from "@/i18n";
 import { DealerContactList } from "@/screens/dealers/dealer-contact-list";
 import { SingleDealerMap } from "@/screens/dealers/dealer-map";
 
-export function DealerDetailScreen({
-  route,
-}: StaticScreenProps<{ dealer: Dealer; distanceKm?: number }>): ReactElement {
-  const { dealer, distanceKm } = route.params;
+type DealerDetailScreenProps = StaticScreenProps<{
+  dealer: Dealer;
+  distanceKm?: number;
+  /** The place that `distanceKm` is measured from, unless that is the phone's position. */
+  originName?: string | null;
+}>;
+
+export function DealerDetailScreen({ route }: DealerDetailScreenProps): ReactElement {
+  const { dealer, distanceKm, originName } = route.params;
   const colors = useColors();
   const { formatDistance } = useFormatter();
   const { account } = useStores();
@@ -64,8 +69,11 @@ export function DealerDetailScreen({
             )}
             {distanceKm !== undefined && (
               <Pill
-                icon="near-me"
-                label={t("dealers.distance", { distance: formatDistance(distanceKm).text })}
+                icon={originName ? "place" : "near-me"}
+                label={t(originName ? "dealers.distanceFrom" : "dealers.distance", {
+                  distance: formatDistance(distanceKm).text,
+                  name: originName,
+                })}
               />
             )}
           </View>

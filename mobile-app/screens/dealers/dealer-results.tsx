@@ -21,7 +21,7 @@ interface DealerResultsProps {
 export function DealerResults({ origin, dealers, preferredId, notice }: DealerResultsProps): ReactElement {
   const navigation = useNavigation();
   const openDealer = ({ distanceKm, ...dealer }: NearbyDealer): void =>
-    navigation.navigate("DealerDetail", { dealer, distanceKm });
+    navigation.navigate("DealerDetail", { dealer, distanceKm, originName: origin.name });
   return (
     <>
       <View style={styles.map}>
