@@ -23,7 +23,7 @@ export function EditableItemList({ items, header, onEdit, onMove }: EditableItem
   // The library's default gesture would also capture the swipe back on iOS.
   const [panGesture] = useState(() => Gesture.Pan().hitSlop({ left: -SPACE.xl }));
 
-  function revealAddedItem(_width: number, contentHeight: number): void {
+  function scrollToAddedItem(_width: number, contentHeight: number): void {
     if (items.length > laidOutItemCount.current) listRef.current?.scrollToOffset({ offset: contentHeight });
     laidOutItemCount.current = items.length;
   }
@@ -59,7 +59,7 @@ export function EditableItemList({ items, header, onEdit, onMove }: EditableItem
       }
       panGesture={panGesture}
       onReorder={moveDroppedItem}
-      onContentSizeChange={revealAddedItem}
+      onContentSizeChange={scrollToAddedItem}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: keyboardHeight + SPACE.s }]}
     />

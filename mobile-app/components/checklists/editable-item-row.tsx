@@ -13,8 +13,8 @@ import {
 } from "@/design-system";
 import { t } from "@/i18n";
 
-/** With `onPressIn`, a quick tap can start the drag after the finger has lifted, and the list never ends it. */
-const HANDLE_DRAG_DELAY_MS = 100;
+/** Longer than a tap: the list does not end a drag that reaches the UI thread after the finger has lifted. */
+const HANDLE_DRAG_DELAY_MS = 200;
 
 interface EditableItemRowProps {
   id: string;

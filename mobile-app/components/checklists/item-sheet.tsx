@@ -40,9 +40,9 @@ export function ItemSheet({
   if (isConfirmingDiscard) {
     const resumeEditing = (): void => setIsConfirmingDiscard(false);
     return (
-      <Sheet title={t("checklists.discard.title")} onClose={resumeEditing}>
-        <ActionButton label={t("checklists.discard.confirm")} variant="danger" onPress={onClose} />
-        <ActionButton label={t("checklists.discard.cancel")} variant="secondary" onPress={resumeEditing} />
+      <Sheet title={t("common.discardText.title")} onClose={resumeEditing}>
+        <ActionButton label={t("common.discardText.keep")} onPress={resumeEditing} />
+        <ActionButton label={t("common.discardText.discard")} variant="secondary" onPress={onClose} />
       </Sheet>
     );
   }

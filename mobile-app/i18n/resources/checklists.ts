@@ -51,6 +51,7 @@ export const checklists = {
     delete: "Delete checklist",
     deleteTitle: "Delete this checklist?",
     deleteMessage: "“{{title}}” and its items will be deleted. Its completed runs stay in the history.",
+    discardMessage: "It has not been added to the checklist.",
   },
   item: {
     title: "Edit item",
@@ -60,12 +61,6 @@ export const checklists = {
     moveUp: "Move up",
     moveDown: "Move down",
     delete: "Delete item",
-  },
-  discard: {
-    title: "Discard your text?",
-    message: "It has not been saved to the checklist.",
-    confirm: "Discard",
-    cancel: "Keep editing",
   },
   history: {
     title: "History",

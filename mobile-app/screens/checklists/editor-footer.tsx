@@ -50,10 +50,10 @@ export function EditorFooter({ template: { id, items } }: { template: ChecklistT
       {blockedAction && (
         <ConfirmationSheet
           isDestructive
-          title={t("checklists.discard.title")}
-          message={t("checklists.discard.message")}
-          confirmLabel={t("checklists.discard.confirm")}
-          cancelLabel={t("checklists.discard.cancel")}
+          title={t("common.discardText.title")}
+          message={t("checklists.editor.discardMessage")}
+          confirmLabel={t("common.discardText.discard")}
+          cancelLabel={t("common.discardText.keep")}
           onConfirm={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
