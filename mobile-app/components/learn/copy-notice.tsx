@@ -9,7 +9,7 @@ interface CopyNoticeProps {
   onUpdate(): void;
 }
 
-/** Tells the reader when the copy on screen is outdated or incomplete. */
+/** Tells the reader when the copy on screen is outdated or incomplete. It does not scroll, so keep it short. */
 export function CopyNotice({ status, onUpdate }: CopyNoticeProps): ReactElement | null {
   if (status !== "updateAvailable" && status !== "needsConnection") return null;
   const title = t(`learn.status.${status}`);
@@ -20,7 +20,6 @@ export function CopyNotice({ status, onUpdate }: CopyNoticeProps): ReactElement 
           tone="water"
           icon="update"
           title={title}
-          detail={t("learn.article.updateDetail")}
           action={{ label: t("learn.article.update"), onPress: onUpdate }}
         />
       ) : (

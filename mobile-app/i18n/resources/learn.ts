@@ -51,9 +51,8 @@ export const learn = {
   article: {
     title: "Article",
     contents: "Contents",
-    updateDetail: "You are reading the copy on this phone.",
     update: "Update",
-    offlineDetail: "This is not saved on this phone, so pictures may be missing.",
+    offlineDetail: "Pictures may be missing.",
     missingTitle: "Article not found",
     missingMessage: "It is no longer part of the tutorials or the manual.",
     openLearn: "Open Learn",

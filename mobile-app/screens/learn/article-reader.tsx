@@ -26,9 +26,9 @@ interface ArticleReaderProps {
 export function ArticleReader({ entry, article, initialAnchor }: ArticleReaderProps): ReactElement {
   const navigation = useNavigation();
   const openExternalLink = useLinkOpener();
-  const { toggle, confirmationSheet } = useDownloadActions();
+  const { toggleDownload, confirmationSheet } = useDownloadActions();
   const { scrollViewRef, recordOffset, scrollToAnchor } = useAnchorScroll(initialAnchor);
-  const [isContentsOpen, setContentsOpen] = useState(false);
+  const [isContentsOpen, setIsContentsOpen] = useState(false);
   const sections = splitSections(article.bodyMarkdown);
   const headings = sections.flatMap(({ heading }) => heading ?? []);
 
@@ -45,23 +45,27 @@ export function ArticleReader({ entry, article, initialAnchor }: ArticleReaderPr
 
   const actions = (
     <>
-      <DownloadButton entry={entry} isRaised onPress={toggle} />
+      <DownloadButton entry={entry} isRaised onPress={toggleDownload} />
       {headings.length > 0 && (
-        <RoundButton icon="toc" label={t("learn.article.contents")} onPress={() => setContentsOpen(true)} />
+        <RoundButton icon="toc" label={t("learn.article.contents")} onPress={() => setIsContentsOpen(true)} />
       )}
     </>
   );
 
   return (
     <StackPage title={t(`learn.type.${article.type}`)} actions={actions} isScrollable={false}>
-      <CopyNotice status={entry.status} onUpdate={() => toggle(entry)} />
+      <CopyNotice status={entry.status} onUpdate={() => toggleDownload(entry)} />
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <ReaderContext value={handlers}>
           <ArticleBody article={article} sections={sections} onSectionLayout={recordOffset} />
         </ReaderContext>
       </ScrollView>
       {isContentsOpen && (
-        <ContentsSheet headings={headings} onSelect={scrollToAnchor} onClose={() => setContentsOpen(false)} />
+        <ContentsSheet
+          headings={headings}
+          onSelect={scrollToAnchor}
+          onClose={() => setIsContentsOpen(false)}
+        />
       )}
       {confirmationSheet}
     </StackPage>

@@ -11,7 +11,7 @@ import { useDownloadActions } from "@/screens/learn/use-download-actions";
 
 export function LibraryOverview({ entries }: { entries: readonly LibraryEntry[] }): ReactElement {
   const navigation = useNavigation();
-  const { download, remove, toggle, confirmationSheet } = useDownloadActions();
+  const { downloadArticles, removeArticles, toggleDownload, confirmationSheet } = useDownloadActions();
   const openArticle = (articleId: string): void => navigation.navigate("Article", { articleId });
   return (
     <>
@@ -20,16 +20,16 @@ export function LibraryOverview({ entries }: { entries: readonly LibraryEntry[] 
         entries={entries.filter(({ summary }) => summary.type === "tutorial")}
         renderCover={(summary) => <ContentImage article={summary} imageName={summary.cover} />}
         onOpen={openArticle}
-        onPressDownload={toggle}
+        onPressDownload={toggleDownload}
       />
       <SectionLabel>{t("learn.manual")}</SectionLabel>
       <ManualList
         entries={entries.filter(({ summary }) => summary.type === "manualSection")}
         onOpen={openArticle}
-        onPressDownload={toggle}
+        onPressDownload={toggleDownload}
       />
       <SectionLabel>{t("learn.downloads.label")}</SectionLabel>
-      <DownloadsCard entries={entries} onDownload={download} onRemove={remove} />
+      <DownloadsCard entries={entries} onDownload={downloadArticles} onRemove={removeArticles} />
       {confirmationSheet}
     </>
   );

@@ -8,11 +8,11 @@ import type { LibraryEntry } from "@/domain/learn/library";
 import { t } from "@/i18n";
 
 interface DownloadActions {
-  download(entries: readonly LibraryEntry[]): void;
+  downloadArticles(entries: readonly LibraryEntry[]): void;
   /** Asks for confirmation first. */
-  remove(entries: readonly LibraryEntry[]): void;
+  removeArticles(entries: readonly LibraryEntry[]): void;
   /** Removes an article that is saved and current, and downloads any other. */
-  toggle(entry: LibraryEntry): void;
+  toggleDownload(entry: LibraryEntry): void;
   /** The caller renders this. */
   confirmationSheet: ReactNode;
 }
@@ -32,24 +32,25 @@ export function useDownloadActions(): DownloadActions {
   const showMessage = useSnackbar();
   const [entriesToRemove, setEntriesToRemove] = useState<readonly LibraryEntry[] | null>(null);
 
-  function showFailure(error: unknown): void {
+  function showError(error: unknown): void {
     showMessage(error instanceof RequestError ? describeError(error) : t("learn.storageFailed"));
   }
 
-  function download(entries: readonly LibraryEntry[]): void {
-    content.download(listIds(entries)).catch(showFailure);
+  function downloadArticles(entries: readonly LibraryEntry[]): void {
+    content.download(listIds(entries)).catch(showError);
   }
 
   return {
-    download,
-    remove: setEntriesToRemove,
-    toggle: (entry) => (entry.status === "saved" ? setEntriesToRemove([entry]) : download([entry])),
+    downloadArticles,
+    removeArticles: setEntriesToRemove,
+    toggleDownload: (entry) =>
+      entry.status === "saved" ? setEntriesToRemove([entry]) : downloadArticles([entry]),
     confirmationSheet: entriesToRemove && (
       <ConfirmationSheet
         {...describeRemoval(entriesToRemove)}
         confirmLabel={t("learn.removal.confirm")}
         isDestructive
-        onConfirm={() => content.remove(listIds(entriesToRemove)).catch(showFailure)}
+        onConfirm={() => content.remove(listIds(entriesToRemove)).catch(showError)}
         onClose={() => setEntriesToRemove(null)}
       />
     ),
