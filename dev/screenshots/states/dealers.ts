@@ -46,13 +46,7 @@ export const STATES: ScreenshotState[] = [
       await app.press("Buchhorn E-Marine");
     },
   },
-  {
-    name: "dealers-profile",
-    async prepare(app) {
-      await openProfile(app);
-      await app.page.getByText("Find another dealer").scrollIntoViewIfNeeded();
-    },
-  },
+  { name: "dealers-profile", prepare: openProfile },
   {
     name: "dealers-contact",
     async prepare(app) {
