@@ -82,3 +82,11 @@ it("announces an alarm to screen readers", async () => {
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Battery is low");
 });
+
+it("explains an alarm that is no longer stored", async () => {
+  await renderConnectedApp();
+
+  await navigate("AlarmDetail", { eventId: "deleted" });
+
+  expect(screen.getByText("This alarm is no longer listed")).toBeOnTheScreen();
+});

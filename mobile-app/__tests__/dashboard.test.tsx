@@ -101,7 +101,7 @@ it("switches to the night theme with one tap", async () => {
 it("charts the readings", async () => {
   await renderConnectedApp(CRUISING);
 
-  await press("Last 30 minutes");
+  await press("Charts");
 
   expect(screen.getByLabelText("Power, 2.0 kW")).toBeOnTheScreen();
   expect(screen.getAllByText("30 min ago")).toHaveLength(3);

@@ -44,6 +44,13 @@ export const STATES: ScreenshotState[] = [
       await app.openTab("Map");
     },
   },
+  {
+    name: "alarms-detail-missing",
+    async prepare(app) {
+      await app.connect();
+      await app.navigate("AlarmDetail", { eventId: "deleted" });
+    },
+  },
   createDetailState("alarms-detail-critical", "M21", "Motor is too hot"),
   createDetailState("alarms-detail-unknown", "X99", "Unrecognised alarm"),
 ];

@@ -67,6 +67,7 @@ export const STATES: ScreenshotState[] = [
     async prepare(app) {
       await app.connect();
       await app.page.evaluate(() => preview.simulator.setInRange(false));
+      await app.waitForText("Trying again");
     },
   },
   {
@@ -74,8 +75,11 @@ export const STATES: ScreenshotState[] = [
     usesClock: true,
     async prepare(app) {
       await app.connect();
+      // A moving boat would restart the connection attempts.
+      await cruise(app, 0, 1);
       await app.page.evaluate(() => preview.simulator.setInRange(false));
       await app.page.clock.runFor(125_000);
+      await app.waitForText("Reconnect");
     },
   },
   {

@@ -27,7 +27,9 @@ export const STATES: ScreenshotState[] = [
       await app.continueAsGuest();
       await app.page.evaluate(() => {
         preview.services.storage.writeEntries = () => Promise.reject(new Error("storage is full"));
+        preview.stores.account.update({ units: "nautical" });
       });
+      await app.waitForText("Could not save");
     },
   },
   {

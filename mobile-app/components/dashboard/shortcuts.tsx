@@ -8,17 +8,22 @@ const SHORTCUTS = [
   { route: "Compass", icon: "explore" },
   { route: "Alarms", icon: "notifications" },
   { route: "Logbook", icon: "history" },
+  { route: "Gauges", icon: "show-chart" },
 ] as const;
 
-export function Shortcuts({
-  onOpen,
-}: {
+/** In points. Fits the longest label; a narrower row wraps. */
+const MIN_SHORTCUT_WIDTH = 60;
+
+interface ShortcutsProps {
+  hasCharts?: boolean;
   onOpen(route: (typeof SHORTCUTS)[number]["route"]): void;
-}): ReactElement {
+}
+
+export function Shortcuts({ hasCharts = false, onOpen }: ShortcutsProps): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.row}>
-      {SHORTCUTS.map(({ route, icon }) => (
+      {SHORTCUTS.filter(({ route }) => hasCharts || route !== "Gauges").map(({ route, icon }) => (
         <Touchable
           key={route}
           onPress={() => onOpen(route)}
@@ -35,6 +40,12 @@ export function Shortcuts({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACE.s },
-  shortcut: { flex: 1, alignItems: "center", paddingVertical: SPACE.s, borderRadius: RADIUS.control },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  shortcut: {
+    flexGrow: 1,
+    flexBasis: MIN_SHORTCUT_WIDTH,
+    alignItems: "center",
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.control,
+  },
 });

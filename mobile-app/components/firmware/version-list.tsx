@@ -29,7 +29,9 @@ function VersionStatus({ status }: Pick<VersionRow, "status">): ReactElement | n
   return status === "updating" ? (
     <Pill label={label} tone="water" />
   ) : (
-    <AppText variant="secondary">{label}</AppText>
+    <AppText variant="secondary" maxFontSizeMultiplier={1.2}>
+      {label}
+    </AppText>
   );
 }
 

@@ -1,14 +1,13 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BoatIllustration } from "@/components/illustrations/boat-illustration";
-import { AppText, RADIUS, SPACE, useColors } from "@/design-system";
+import { AppText, RADIUS, SPACE } from "@/design-system";
 import { t } from "@/i18n";
 
 /** In points. In a shorter window the picture would push "Continue as guest" out of view. */
 const MIN_HEIGHT_WITH_PICTURE = 700;
 
-export function WelcomeHeader(): ReactElement {
-  const colors = useColors();
+export function WelcomeHeader({ children }: { children: ReactNode }): ReactElement {
   const hasPicture = useWindowDimensions().height >= MIN_HEIGHT_WITH_PICTURE;
   return (
     <View style={[styles.header, !hasPicture && styles.withoutPicture]}>
@@ -19,7 +18,7 @@ export function WelcomeHeader(): ReactElement {
       )}
       <AppText variant="label">{t("signIn.brand")}</AppText>
       <AppText variant="headline">{t("signIn.headline")}</AppText>
-      <AppText color={colors.foregroundSecondary}>{t("signIn.introduction")}</AppText>
+      {children}
     </View>
   );
 }

@@ -78,7 +78,7 @@ export const account = {
     confirmationWord: "DELETE",
     confirmationLabel: "Type “DELETE” to confirm",
     submit: "Delete my account",
-    failed: "Deletion is not confirmed. Nothing was removed from this phone.",
-    done: "Your account has been deleted.",
+    failed: "Deletion not confirmed",
+    done: { title: "Your account has been deleted.", detail: "You can create a new one at any time." },
   },
 } as const;

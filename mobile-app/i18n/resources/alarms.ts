@@ -16,5 +16,10 @@ export const alarms = {
   emptyTitle: "No alarms",
   emptyMessage: "If your outboard reports a problem, it is explained here in plain words.",
   unpairedMessage: "Pair your outboard's module, and its alarms are explained here in plain words.",
+  missing: {
+    title: "This alarm is no longer listed",
+    message: "Leeway shows the recent alarms of the outboard that is on your Dashboard.",
+    action: "See all alarms",
+  },
   notificationChannel: "Alarms and warnings",
 } as const;

@@ -39,8 +39,12 @@ export const dashboard = {
     power: "Power",
     motor: "Motor",
     engineHours: "Engine hours",
-    charts: "Last 30 minutes",
-    chartsHint: "Battery, power and speed",
   },
-  shortcuts: { Weather: "Weather", Compass: "Compass", Alarms: "Alarms", Logbook: "Logbook" },
+  shortcuts: {
+    Weather: "Weather",
+    Compass: "Compass",
+    Alarms: "Alarms",
+    Logbook: "Logbook",
+    Gauges: "Charts",
+  },
 } as const;

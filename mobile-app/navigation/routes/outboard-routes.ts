@@ -7,7 +7,8 @@ import { AddProductScreen } from "@/screens/products/add-product-screen";
 export const OUTBOARD_ROUTES = {
   AddProduct: AddProductScreen,
   PairModule: PairModuleScreen,
-  Gauges: GaugesScreen,
+  // From iOS 26, a swipe anywhere goes back by default, which would end a drag along a chart.
+  Gauges: { screen: GaugesScreen, options: { fullScreenGestureEnabled: false } },
   Alarms: AlarmsScreen,
   AlarmDetail: AlarmDetailScreen,
 };

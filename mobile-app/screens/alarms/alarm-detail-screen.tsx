@@ -7,8 +7,9 @@ import { describeInstant } from "@/components/common/describe-instant";
 import { useFormatter } from "@/components/common/formatter-context";
 import { StackPage } from "@/components/common/page";
 import { useNow } from "@/components/common/use-now";
+import { BellIllustration } from "@/components/illustrations/bell-illustration";
 import { useStores } from "@/composition/app-context";
-import { AppText, Notice, SPACE } from "@/design-system";
+import { AppText, EmptyState, Notice, SPACE } from "@/design-system";
 import { MS_PER_MINUTE } from "@/domain/units/conversions";
 import { t } from "@/i18n";
 import { AlarmHelpButtons } from "@/screens/alarms/alarm-help-buttons";
@@ -24,7 +25,21 @@ export function AlarmDetailScreen({ route }: StaticScreenProps<{ eventId: string
 
   useEffect(() => alarms.acknowledge(eventId), [alarms, eventId]);
 
-  if (!event) return <StackPage title={t("alarms.detailTitle")}>{null}</StackPage>;
+  const openAlarms = (): void => navigation.navigate("Alarms", undefined, { pop: true });
+
+  if (!event) {
+    return (
+      <StackPage title={t("alarms.detailTitle")}>
+        <EmptyState
+          illustration={<BellIllustration />}
+          title={t("alarms.missing.title")}
+          message={t("alarms.missing.message")}
+          action={{ label: t("alarms.missing.action"), onPress: openAlarms }}
+        />
+      </StackPage>
+    );
+  }
+
   const { code, raisedAt, clearedAt } = event;
   const facts = [describeInstant(formatter, raisedAt, nowMs), t("alarms.code", { code })];
   if (clearedAt) {
@@ -46,7 +61,7 @@ export function AlarmDetailScreen({ route }: StaticScreenProps<{ eventId: string
           tone="neutral"
           icon="notifications"
           title={t("alarms.seeAll", { count: active.length })}
-          onPress={() => navigation.navigate("Alarms", undefined, { pop: true })}
+          onPress={openAlarms}
         />
       )}
       <AlarmHelpButtons code={code} />

@@ -7,7 +7,7 @@ import { ActiveAlarmNotice } from "@/components/alarms/active-alarm-notice";
 import { Shortcuts } from "@/components/dashboard/shortcuts";
 import { useStores } from "@/composition/app-context";
 import { useKeepAwake } from "@/composition/use-keep-awake";
-import { AppText, ListGroup, ListRow, ScreenLayout } from "@/design-system";
+import { AppText, ScreenLayout } from "@/design-system";
 import { t } from "@/i18n";
 import { ConnectionNotice } from "@/screens/dashboard/connection-notice";
 import { LiveGauges } from "@/screens/dashboard/live-gauges";
@@ -34,19 +34,10 @@ export function OutboardDashboard({ outboard }: { outboard: Product }): ReactEle
       <LiveGauges isLive={isLive}>
         <ReturnAdviceCard />
       </LiveGauges>
-      <Shortcuts onOpen={(route) => navigation.navigate(route)} />
+      <Shortcuts hasCharts onOpen={(route) => navigation.navigate(route)} />
       <AppText variant="secondary" style={styles.disclaimer}>
         {t("dashboard.disclaimer")}
       </AppText>
-      <ListGroup>
-        <ListRow
-          icon="show-chart"
-          tone="water"
-          title={t("dashboard.gauges.charts")}
-          subtitle={t("dashboard.gauges.chartsHint")}
-          onPress={() => navigation.navigate("Gauges")}
-        />
-      </ListGroup>
     </ScreenLayout>
   );
 }

@@ -1,4 +1,3 @@
-import { findOutboardModel } from "@leeway/contract/catalog";
 import type { Product } from "@leeway/contract/products";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -7,6 +6,7 @@ import { StackPage } from "@/components/common/page";
 import { FirmwareIllustration } from "@/components/firmware/firmware-illustration";
 import { useStores } from "@/composition/app-context";
 import { type ActionButtonProps, EmptyState } from "@/design-system";
+import { getPairingStatus } from "@/domain/products/pairing-status";
 import { t } from "@/i18n";
 
 /** For a guest, an owner without an outboard, or an `outboard` that this phone has not paired. */
@@ -23,8 +23,8 @@ export function LockedUpdate({ outboard }: { outboard?: Product }): ReactElement
       const { action: label, ...texts } = t("firmware.locked.noOutboard", { returnObjects: true });
       return { ...texts, action: { label, icon: "add", onPress: () => navigation.navigate("AddProduct") } };
     }
-    const { id: productId, model, moduleId } = outboard;
-    const reason = moduleId !== null || findOutboardModel(model)?.includesModule ? "unpaired" : "noModule";
+    const { id: productId, model } = outboard;
+    const reason = getPairingStatus(outboard, false) === "needsModule" ? "noModule" : "unpaired";
     return {
       title: t(`firmware.locked.${reason}.title`),
       message: t(`firmware.locked.${reason}.message`, { model }),

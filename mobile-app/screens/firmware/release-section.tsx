@@ -31,7 +31,7 @@ export function ReleaseSection({ release, availableReleases }: ReleaseSectionPro
         isDownloading={download.isPending}
         onDownload={download.mutate}
       />
-      {download.isError && (
+      {download.isError && unsavedReleases.length > 0 && (
         <Notice
           tone="warning"
           icon="file-download-off"

@@ -11,8 +11,8 @@ import { ActionButton, ScreenLayout, SPACE, TextField } from "@/design-system";
 import { parseUserInput } from "@/domain/user-input-error";
 import { t } from "@/i18n";
 import { PasskeyButton } from "@/screens/sign-in/passkey-button";
-import { SessionNotice } from "@/screens/sign-in/session-notice";
 import { SkipButtons } from "@/screens/sign-in/skip-buttons";
+import { WelcomeMessage } from "@/screens/sign-in/welcome-message";
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -40,8 +40,9 @@ export function SignInScreen(): ReactElement {
 
   return (
     <ScreenLayout>
-      <WelcomeHeader />
-      <SessionNotice />
+      <WelcomeHeader>
+        <WelcomeMessage />
+      </WelcomeHeader>
       <View style={styles.form}>
         <TextField
           label={t("signIn.emailLabel")}

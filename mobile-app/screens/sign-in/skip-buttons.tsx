@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
 import { useStores } from "@/composition/app-context";
@@ -23,10 +24,10 @@ export function SkipButtons(): ReactElement {
     return <ActionButton label={guestLabel} variant="plain" onPress={session.continueAsGuest} />;
   }
   return (
-    <>
+    <View style={styles.row}>
       <ActionButton label={t("signIn.backToApp")} variant="plain" onPress={navigation.goBack} />
       {status === "expired" && (
-        <ActionButton isCompact label={guestLabel} variant="plain" onPress={() => setIsConfirming(true)} />
+        <ActionButton label={guestLabel} variant="plain" onPress={() => setIsConfirming(true)} />
       )}
       {isConfirming && (
         <ConfirmationSheet
@@ -36,6 +37,10 @@ export function SkipButtons(): ReactElement {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
+});
