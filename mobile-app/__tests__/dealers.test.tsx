@@ -29,6 +29,14 @@ async function preferDealer(name: string) {
   await press("Back");
 }
 
+async function searchPlaceWithoutLocation(query: string) {
+  await renderGuestApp(await launchLakePhone("denied"));
+  await openDealers();
+  await press("Type a place");
+  await typeText("Town or village", query);
+  await advanceTimers(1_010);
+}
+
 const listDistancesKm = () =>
   screen.getAllByText(/^[\d.]+ km$/).map((text) => Number.parseFloat(text.props.children));
 
@@ -55,11 +63,7 @@ it("lists dealers nearest first", async () => {
 });
 
 it("offers a choice between places of the same name while location is denied", async () => {
-  await renderGuestApp(await launchLakePhone("denied"));
-  await openDealers();
-  await press("Type a place");
-  await typeText("Town or village", "LINDAU");
-  await advanceTimers(1_010);
+  await searchPlaceWithoutLocation("LINDAU");
   expect(screen.getByText("Zurich, Switzerland")).toBeOnTheScreen();
 
   await press("Bavaria, Germany");
@@ -69,11 +73,7 @@ it("offers a choice between places of the same name while location is denied", a
 });
 
 it("names the typed place that a dealer's distance is measured from", async () => {
-  await renderGuestApp(await launchLakePhone("denied"));
-  await openDealers();
-  await press("Type a place");
-  await typeText("Town or village", "Meersburg");
-  await advanceTimers(1_010);
+  await searchPlaceWithoutLocation("Meersburg");
   await press("Meersburg");
   await advanceTimers(10);
 

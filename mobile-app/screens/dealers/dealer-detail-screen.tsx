@@ -20,6 +20,17 @@ import { t } from "@/i18n";
 import { DealerContactList } from "@/screens/dealers/dealer-contact-list";
 import { SingleDealerMap } from "@/screens/dealers/dealer-map";
 
+interface DistancePillProps {
+  distanceKm: number;
+  originName?: string | null;
+}
+
+function DistancePill({ distanceKm, originName }: DistancePillProps): ReactElement {
+  const distance = useFormatter().formatDistance(distanceKm).text;
+  if (!originName) return <Pill icon="near-me" label={t("dealers.distance", { distance })} />;
+  return <Pill icon="place" label={t("dealers.distanceFrom", { distance, name: originName })} />;
+}
+
 type DealerDetailScreenProps = StaticScreenProps<{
   dealer: Dealer;
   distanceKm?: number;
@@ -30,7 +41,6 @@ type DealerDetailScreenProps = StaticScreenProps<{
 export function DealerDetailScreen({ route }: DealerDetailScreenProps): ReactElement {
   const { dealer, distanceKm, originName } = route.params;
   const colors = useColors();
-  const { formatDistance } = useFormatter();
   const { account } = useStores();
   const preferredDealer = useStore(account, (settings) => settings.preferredDealer);
   const isPreferred = preferredDealer?.id === dealer.id;
@@ -67,15 +77,7 @@ export function DealerDetailScreen({ route }: DealerDetailScreenProps): ReactEle
             ) : (
               <Pill icon="verified" label={t("dealers.authorised")} />
             )}
-            {distanceKm !== undefined && (
-              <Pill
-                icon={originName ? "place" : "near-me"}
-                label={t(originName ? "dealers.distanceFrom" : "dealers.distance", {
-                  distance: formatDistance(distanceKm).text,
-                  name: originName,
-                })}
-              />
-            )}
+            {distanceKm !== undefined && <DistancePill distanceKm={distanceKm} originName={originName} />}
           </View>
         </View>
       </View>
