@@ -28,6 +28,8 @@ const DEFAULT_ZOOM = 12;
 const MAX_FIT_ZOOM = 15;
 /** Room for a marker or the ring's label on the edge of fitted bounds. */
 const FIT_MARGIN = 26;
+/** Of the height, so that the margins do not fill the map above a tall panel on a small phone. */
+const MAX_FIT_MARGIN_RATIO = 0.1;
 const MAX_MERCATOR_LAT = 85.05;
 
 /** The Mercator ordinate, scaled like a longitude. */
@@ -100,5 +102,6 @@ export function resolveCamera(
   presentZoom: number = DEFAULT_ZOOM,
 ): Viewport {
   if (camera.kind === "center") return { center: camera.center, zoom: camera.zoom ?? presentZoom };
-  return fitBounds(camera.bounds, size, FIT_MARGIN, MAX_FIT_ZOOM);
+  const margin = Math.min(FIT_MARGIN, size.height * MAX_FIT_MARGIN_RATIO);
+  return fitBounds(camera.bounds, size, margin, MAX_FIT_ZOOM);
 }

@@ -24,7 +24,7 @@ export const map = {
     position: "My position",
     tripStart: "Trip start",
     roundTrip: "Round trip",
-    roundTripDetail: "Halves the ring. Wind or current can make the way back take more.",
+    roundTripDetail: "Halves the ring. Wind and current can shorten it further.",
     pois: "Show on the map",
     restaurant: "Restaurants",
     ramp: "Launch ramps",

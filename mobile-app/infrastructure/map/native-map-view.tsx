@@ -11,6 +11,10 @@ import { MarkerLayer, OwnPositionMarker } from "./native-markers";
 import { DimmingOverlay, LineOverlay, RingOverlay } from "./native-overlays";
 import { useNativeCamera } from "./use-native-camera";
 
+/**
+ * Needs a newer react-native-maps than the 1.27.2 that Expo names. On Android that version overwrites a child
+ * where it should insert one, which leaves stale markers and throws when they are removed.
+ */
 export function NativeMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
 

@@ -5,7 +5,9 @@ import type { MapTheme } from "@/domain/ports/map-view";
 
 export const OWN_POSITION_SIZE = 46;
 
-const NORTH_ARROW = "M23 9 L34 35 L23 29.5 L12 35 Z";
+const NORTH_ARROW = "M23 11 L32 33 L23 28.5 L14 33 Z";
+/** An opaque disc keeps the arrow legible over another marker. */
+const DISC_RADIUS = 16;
 
 interface OwnPositionViewProps {
   /** The arrow's rotation; null draws a dot. */
@@ -16,20 +18,15 @@ interface OwnPositionViewProps {
 
 export function OwnPositionView({ headingDeg, color, theme }: OwnPositionViewProps): ReactElement {
   const center = OWN_POSITION_SIZE / 2;
-  const paint = { fill: color, stroke: theme.contrastColor, strokeWidth: 2 };
   return (
     <View collapsable={false} style={{ width: OWN_POSITION_SIZE, height: OWN_POSITION_SIZE }}>
       <Svg width={OWN_POSITION_SIZE} height={OWN_POSITION_SIZE}>
-        <Circle cx={center} cy={center} r={center - 1} fill={color} fillOpacity={0.2} />
+        <Circle cx={center} cy={center} r={center - 1} fill={color} fillOpacity={0.25} />
+        <Circle cx={center} cy={center} r={DISC_RADIUS} fill={theme.contrastColor} />
         {headingDeg === null ? (
-          <Circle cx={center} cy={center} r={8} {...paint} />
+          <Circle cx={center} cy={center} r={9} fill={color} />
         ) : (
-          <Path
-            d={NORTH_ARROW}
-            transform={`rotate(${headingDeg} ${center} ${center})`}
-            strokeLinejoin="round"
-            {...paint}
-          />
+          <Path d={NORTH_ARROW} transform={`rotate(${headingDeg} ${center} ${center})`} fill={color} />
         )}
       </Svg>
     </View>

@@ -31,7 +31,6 @@ export function useNativeCamera(
   const innerSize = getInnerSize(size, padding);
   const ref = useRef<MapView>(null);
   const [region, setRegion] = useState(() => resolveRegion(camera, innerSize));
-  const [initialPadding] = useState(padding);
   // Each theme style mounts a map of its own.
   const [readyStyle, setReadyStyle] = useState<string | null>(null);
   const isReady = readyStyle === theme.style;
@@ -59,8 +58,7 @@ export function useNativeCamera(
     ref,
     // After a theme change, the new map starts where the last one stood.
     initialRegion: toNativeRegion(region.bounds),
-    // Android dereferences a null map when the padding changes between its layout and onMapReady.
-    mapPadding: isReady ? padding : initialPadding,
+    mapPadding: padding,
     onMapReady: () => setReadyStyle(theme.style),
     onRegionChangeComplete(nativeRegion: Region): void {
       if (isReady) setRegion(toMapRegion(nativeRegion, innerSize.width));

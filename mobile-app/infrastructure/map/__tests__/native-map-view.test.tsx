@@ -102,12 +102,12 @@ describe("camera", () => {
     expect(mockAnimateToRegion.mock.calls).toMatchObject([[{ longitude: expect.closeTo(20) }, 0]]);
   });
 
-  it("holds back a padding change until the map is ready", () => {
-    renderUnreadyMap();
+  it("passes a padding change to the map", () => {
+    renderMap();
 
     updateMap({ padding: { top: 0, right: 0, bottom: 300, left: 0 } });
 
-    expect(getMap().props.mapPadding.bottom).toBe(0);
+    expect(getMap().props.mapPadding.bottom).toBe(300);
   });
 
   it.each([2, -358])(
