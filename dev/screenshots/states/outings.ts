@@ -40,8 +40,8 @@ async function followBend(app: AppDriver): Promise<void> {
   await app.page.evaluate(() => preview.stores.tracking.start());
   await setSpareEnergy(app, 0.3);
   let position = await app.page.evaluate(() => preview.boat.getPosition());
-  const positions = Array.from({ length: 70 }, (_, index) => {
-    const courseDeg = getBearingDeg(position, HOME_HARBOUR) - (index < 14 ? 90 : 0);
+  const positions = Array.from({ length: 80 }, (_, index) => {
+    const courseDeg = getBearingDeg(position, HOME_HARBOUR) - (index < 40 ? 90 : 0);
     const timestampMs = position.timestampMs + 15_000;
     position = { ...position, ...getDestination(position, 0.045, courseDeg), courseDeg, timestampMs };
     return position;

@@ -72,5 +72,11 @@ const styles = StyleSheet.create({
   },
   total: { maxWidth: "100%" },
   steppers: { flexDirection: "row", gap: 6 },
-  figures: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACE.s },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: SPACE.s,
+    columnGap: SPACE.margin,
+  },
 });

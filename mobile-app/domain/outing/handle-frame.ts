@@ -18,8 +18,13 @@ function getPhoneSpeedKmh(state: RecorderState, nowMs: number): number | null {
   if (!position) return null;
   if (position.speedKmh !== null) return position.speedKmh;
   const [from, to] = state.track.points.slice(-2);
-  if (!from || !to || to.isAfterGap || to.timeMs <= from.timeMs || nowMs - from.timeMs > MAX_LEG_AGE_MS)
-    return null;
+  if (!from || !to) return null;
+  // Under a steady throttle, a track point this late means that a current is holding the boat.
+  const steadyMs = 1000 * (state.outing?.cruiseTracker.setting?.durationS ?? 0);
+  const waitMs = position.timestampMs - to.timeMs;
+  if (Math.min(steadyMs, waitMs) > MAX_LEG_AGE_MS)
+    return (getDistanceKm(to, position) * MS_PER_HOUR) / waitMs;
+  if (to.isAfterGap || to.timeMs <= from.timeMs || nowMs - from.timeMs > MAX_LEG_AGE_MS) return null;
   return (getDistanceKm(from, to) * MS_PER_HOUR) / (to.timeMs - from.timeMs);
 }
 

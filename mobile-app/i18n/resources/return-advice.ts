@@ -13,8 +13,8 @@ export const returnAdvice = {
     },
     directOnly: {
       title: "Enough only by the direct way",
-      detail: "{{distance}} · the {{trackDistance}} along your track are too far at this speed",
-      downstream: "{{distance}}, but this may be a river bend. If so, turn back now and slow down.",
+      detail: "{{distance}} · the {{trackDistance}} along your track would be too far at this speed",
+      downstream: "{{distance}}, but this may be a river bend. If it does not lead back, turn now.",
     },
     turnSoon: { title: "Turn back soon", detail: "{{distance}} · turn around within {{time}}" },
     turnNow: { title: "Turn back now", detail: "{{distance}} · keep to {{speed}}, {{throttle}} throttle" },
@@ -174,7 +174,7 @@ export const returnAdvice = {
     },
     riverBend: {
       title: "Is this a river bend?",
-      body: "The current is carrying you on. If this way does not lead to your return point, turn back now and slow down.",
+      body: "The current is carrying you on. If this way does not lead to your return point, turn back now.",
     },
     linkLost: {
       title: "Connection to the outboard lost",

@@ -37,7 +37,7 @@ describe("the advice", () => {
 
     expect(describeAdvice({ kind: "enough", minutesUntilTurn: null }, figures)).toMatchObject({
       title: "Enough only by the direct way",
-      detail: "4.2 km in a direct line · the 14.0 km along your track are too far at this speed",
+      detail: "4.2 km in a direct line · the 14.0 km along your track would be too far at this speed",
     });
   });
 

@@ -54,6 +54,7 @@ export function createVoyage({
         driftKmh = 0,
         hasLink = true,
         hasPosition = true,
+        hasSpeed = true,
         batchSize = 1,
         alarmCodes = [] as string[],
       } = {},
@@ -70,7 +71,7 @@ export function createVoyage({
           ...EMPTY_READINGS,
           powerKW,
           throttlePct: speedKmh * 5,
-          speedKmh: speedKmh + driftKmh,
+          speedKmh: hasSpeed ? speedKmh + driftKmh : null,
           packKWhRemaining: voyage.remainingKWh,
         };
         if (hasLink) voyage.send({ kind: "frame", readings, alarmCodes });

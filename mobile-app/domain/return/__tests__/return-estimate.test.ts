@@ -117,6 +117,14 @@ describe("return energy", () => {
     expect(voyage.getEstimate().advice.kind).not.toBe("enough");
   });
 
+  it("notices a stopped boat when neither the module nor the phone reports a speed", () => {
+    const voyage = leaveBerth({ speedPowerModel: null })
+      .run(1200)
+      .run(200, BACK)
+      .run(240, { ...BACK, driftKmh: -9.9, hasSpeed: false });
+    expect(voyage.getEstimate().advice.kind).not.toBe("enough");
+  });
+
   it("reverses the drift of the way out", () => {
     expect(goDownstream().getEstimate().figures.returnKWh).toBeCloseTo(1, 1);
   });
