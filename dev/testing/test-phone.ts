@@ -33,7 +33,8 @@ export async function launchPhone({
   const device = createFakeDevice({ fetch: system.fetch, fileContents });
   const storage = createMemoryStorage(storedEntries);
   system.setOnline(isOnline);
-  for (const [name, status] of Object.entries(permissions)) device.permissions[name].setStatus(status);
+  for (const [name, status] of Object.entries(permissions))
+    device.permissions[name as keyof typeof device.permissions].setStatus(status);
 
   // A killed app's timers keep running in a test, so it must lose its access to the shared module.
   const { gattClient } = simulator;

@@ -1,4 +1,5 @@
 import type { Ports } from "@/domain/ports/ports";
+import { type AidStores, createAidStores } from "@/stores/aids/aid-stores";
 import { type ChecklistStores, createChecklistStores } from "@/stores/checklists/checklist-stores";
 import { type CoreStores, createCoreStores } from "@/stores/core-stores";
 import { createFirmwareStores, type FirmwareStores } from "@/stores/firmware/firmware-stores";
@@ -7,11 +8,10 @@ import { createOutingStores, type OutingStores } from "@/stores/outings/outing-s
 import { createOwnerStores, type OwnerStores } from "@/stores/owner/owner-stores";
 import { PHONE_NAMESPACE } from "@/stores/storage/namespaces";
 import { createTripStores, type TripStores } from "@/stores/trips/trip-stores";
-import { createWeatherStores, type WeatherStores } from "@/stores/weather/weather-stores";
 
 export interface Stores
   extends CoreStores,
-    WeatherStores,
+    AidStores,
     ChecklistStores,
     LearnStores,
     FirmwareStores,
@@ -31,11 +31,11 @@ async function hydrateStores({ phoneStorage, session, location, sync }: CoreStor
 /** Call at module scope: the background location task runs with no view mounted. */
 export function createStores(ports: Ports): Stores {
   const core = createCoreStores(ports);
-  const weatherStores = createWeatherStores(ports, core);
-  const tripStores = createTripStores(ports, { ...core, ...weatherStores });
+  const aidStores = createAidStores(core);
+  const tripStores = createTripStores(ports, { ...core, ...aidStores });
   const stores = {
     ...core,
-    ...weatherStores,
+    ...aidStores,
     ...tripStores,
     ...createOutingStores(ports, { ...core, ...tripStores }),
     ...createChecklistStores(ports, core),

@@ -26,7 +26,6 @@ export function ItemSheet({
   onClose,
 }: ItemSheetProps): ReactElement {
   const [draft, setDraft] = useState<{ text: string; error?: string }>({ text: savedText });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function saveDraft(): void {
     try {
@@ -37,21 +36,8 @@ export function ItemSheet({
     }
   }
 
-  if (isConfirmingDiscard) {
-    const resumeEditing = (): void => setIsConfirmingDiscard(false);
-    return (
-      <Sheet title={t("common.discardText.title")} onClose={resumeEditing}>
-        <ActionButton label={t("common.discardText.keep")} onPress={resumeEditing} />
-        <ActionButton label={t("common.discardText.discard")} variant="secondary" onPress={onClose} />
-      </Sheet>
-    );
-  }
-
   return (
-    <Sheet
-      title={t("checklists.item.title")}
-      onClose={draft.text === savedText ? onClose : () => setIsConfirmingDiscard(true)}
-    >
+    <Sheet title={t("checklists.item.title")} hasTypedText={draft.text !== savedText} onClose={onClose}>
       <TextField
         label={t("checklists.item.label")}
         value={draft.text}

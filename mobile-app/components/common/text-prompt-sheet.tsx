@@ -27,7 +27,6 @@ export function TextPromptSheet({
 }: TextPromptSheetProps): ReactElement {
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const hasTypedText = text.trim() !== "" && text !== initialValue;
 
   function submitText(): void {
@@ -45,18 +44,8 @@ export function TextPromptSheet({
     setError(null);
   }
 
-  if (isConfirmingDiscard) {
-    const keepEditing = (): void => setIsConfirmingDiscard(false);
-    return (
-      <Sheet title={t("common.discardText.title")} onClose={keepEditing}>
-        <ActionButton label={t("common.discardText.keep")} onPress={keepEditing} />
-        <ActionButton label={t("common.discardText.discard")} variant="secondary" onPress={onClose} />
-      </Sheet>
-    );
-  }
-
   return (
-    <Sheet title={title} onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}>
+    <Sheet title={title} hasTypedText={hasTypedText} onClose={onClose}>
       <TextField
         label={label}
         value={text}

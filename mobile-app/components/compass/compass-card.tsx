@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
+import { useDebouncedValue } from "@/components/common/use-debounced-value";
 import { CompassRose } from "@/components/compass/compass-rose";
-import { useDebouncedValue } from "@/components/places/use-debounced-value";
 import {
   AppText,
   MetricValue,

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   // The action moves below the text when it would leave the text less than its basis.
-  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  wrapping: { flexWrap: "wrap", alignContent: "center", justifyContent: "flex-end" },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 125 },
   titleLine: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACE.s },
   title: { flexShrink: 1, fontFamily: FONTS.extraBold },

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { StackPage } from "@/components/common/page";
+import { useDebouncedValue } from "@/components/common/use-debounced-value";
 import { useNow } from "@/components/common/use-now";
 import { CompassCard } from "@/components/compass/compass-card";
 import { CompassIllustration } from "@/components/compass/compass-illustration";
 import { PositionCards } from "@/components/compass/position-cards";
-import { useDebouncedValue } from "@/components/places/use-debounced-value";
 import { useStores } from "@/composition/app-context";
 import { useLinkOpener } from "@/composition/use-link-opener";
 import { ChoiceTabs, EmptyState, Notice, useAnnouncement } from "@/design-system";

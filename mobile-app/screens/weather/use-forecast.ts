@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useStores } from "@/composition/app-context";
 import { RequestError } from "@/domain/api/request-error";
 import { type Forecast, type ForecastLocation, findForecastNear } from "@/domain/weather/forecast";
-import { getCellId } from "@/stores/weather/forecast-store";
+import { getCellId } from "@/stores/aids/forecast-store";
 
 const OFFLINE_ERROR = new RequestError({ kind: "offline" });
 

@@ -34,8 +34,8 @@ export function createContentStore(
 ): ContentStore {
   const contentFiles = createContentFiles(files, session.api);
   const saved = createSavedArticleStore(contentFiles);
-  const summaries = phoneStorage.createValue("contentSummaries", z.array(articleSummarySchema), []);
-  const removedIds = phoneStorage.createValue("removedContentIds", z.array(z.string()), []);
+  const summaries = phoneStorage.createValue("content-summaries", z.array(articleSummarySchema), []);
+  const removedIds = phoneStorage.createValue("removed-content-ids", z.array(z.string()), []);
 
   async function fetchArticles(): Promise<ContentItem[]> {
     const articles = await session.api.get("/content", contentListSchema);

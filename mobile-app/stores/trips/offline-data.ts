@@ -1,16 +1,16 @@
 import type { Trip } from "@leeway/contract/trips";
 import * as z from "zod";
+import type { AidStores } from "@/stores/aids/aid-stores";
 import type { CoreStores } from "@/stores/core-stores";
 import type { PoiStore } from "@/stores/trips/poi-store";
 import { listTrips, type TripStore } from "@/stores/trips/trip-store";
-import type { WeatherStores } from "@/stores/weather/weather-stores";
 
 /**
  * Caches the forecast and the points of interest of each trip that is saved here or synced from another phone,
  * at once or when a connection returns.
  */
 export function startOfflineCaching(
-  { userStorage, systemStatus, forecasts }: CoreStores & WeatherStores,
+  { userStorage, systemStatus, forecasts }: CoreStores & AidStores,
   trips: TripStore,
   pois: PoiStore,
 ): void {
