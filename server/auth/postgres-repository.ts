@@ -1,5 +1,6 @@
 import { and, eq, lt, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
+import { prepareQuery } from "../database/prepared-query";
 import type { SessionRepository, SignInCodeRepository } from "./repository";
 import { sessions, signInCodes } from "./tables";
 
@@ -32,19 +33,19 @@ export function createPostgresSignInCodeRepository(database: Database): SignInCo
 }
 
 export function createPostgresSessionRepository(database: Database): SessionRepository {
-  const selectSession = database
-    .select()
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("select_session");
+  const selectSession = prepareQuery<{ userId: string; lastUsedAt: Date }>(
+    database,
+    "select_session",
+    `select user_id as "userId", last_used_at as "lastUsedAt" from sessions where token_hash = $1`,
+  );
 
   return {
     async insert(session) {
       await database.insert(sessions).values(session);
     },
     async find(tokenHash) {
-      const [session] = await selectSession.execute({ tokenHash });
-      return session;
+      const [row] = await selectSession(tokenHash);
+      return row && { tokenHash, userId: row.userId, lastUsedAt: row.lastUsedAt.toISOString() };
     },
     async setLastUsedAt(tokenHash, lastUsedAt) {
       await database.update(sessions).set({ lastUsedAt }).where(eq(sessions.tokenHash, tokenHash));

@@ -1,6 +1,9 @@
 import type { Coordinate } from "@leeway/contract/fields";
-import { type Placeholder, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { customType, doublePrecision } from "drizzle-orm/pg-core";
+import type { Database } from "../database/connection";
+import { prepareQuery } from "../database/prepared-query";
+import type { BoundingBox } from "./bounding-box";
 import { getUnitVector } from "./sphere";
 
 const cube = customType<{ data: string }>({ dataType: () => "cube" });
@@ -18,18 +21,23 @@ export function formatUnitVector(coordinate: Coordinate): string {
   return `(${getUnitVector(coordinate).join(",")})`;
 }
 
-/** With a GiST index on this expression, `IS_IN_BOX` and `DISTANCE_TO_BOX_CENTER` use it. */
+/** `prepareBoxQuery` needs a GiST index on this expression. */
 export const MAP_POINT = sql`point(lon, lat)`;
 
-const BOX = sql`box(point(${sql.placeholder("west")}, ${sql.placeholder("south")}), point(${sql.placeholder("east")}, ${sql.placeholder("north")}))`;
-
-/** Both take the fields of a `BoundingBox` as placeholders. */
-export const IS_IN_BOX = sql`${MAP_POINT} <@ ${BOX}`;
-export const DISTANCE_TO_BOX_CENTER = sql`${MAP_POINT} <-> center(${BOX})`;
-
-/**
- * The placeholder `limit` for a box query. The planner assumes that every box holds 0.1 % of the rows, and with
- * a known limit it would sort them all. The subquery hides the limit, so the index supplies the order.
- * Drizzle accepts SQL as a limit, although its types do not say so.
- */
-export const BOX_QUERY_LIMIT = sql`(select ${sql.placeholder("limit")}::int)` as unknown as Placeholder;
+/** Selects the rows inside a box, nearest to its centre first. */
+export function prepareBoxQuery<Row extends Coordinate>(
+  database: Database,
+  tableName: string,
+  columns: string,
+): (box: BoundingBox, limit: number) => Promise<Row[]> {
+  const box = "box(point($1, $2), point($3, $4))";
+  // The planner assumes that every box holds 0.1 % of the rows, and with a known limit it would sort them all.
+  // The subquery hides the limit, so the index supplies the order.
+  const selectRows = prepareQuery<Row>(
+    database,
+    `select_${tableName}_in_box`,
+    `select ${columns} from ${tableName} where point(lon, lat) <@ ${box}
+     order by point(lon, lat) <-> center(${box}) limit (select $5::int)`,
+  );
+  return ({ west, south, east, north }, limit) => selectRows(west, south, east, north, limit);
+}

@@ -1,42 +1,31 @@
 import { randomUUID } from "node:crypto";
-import { and, eq, isNotNull, sql } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 import { users } from "../account/tables";
 import type { Database } from "../database/connection";
+import { prepareQuery } from "../database/prepared-query";
 import { runTransaction } from "../database/transaction";
 import type { SyncedRecordRepository } from "./repository";
 import { syncedRecords as records, collectionRevisions as revisions } from "./tables";
 
 export function createPostgresSyncedRecordRepository(database: Database): SyncedRecordRepository {
-  const selectRevision = database
-    .select({ revision: revisions.revision })
-    .from(revisions)
-    .where(
-      and(
-        eq(revisions.userId, sql.placeholder("userId")),
-        eq(revisions.collection, sql.placeholder("collection")),
-      ),
-    )
-    .prepare("select_collection_revision");
-
-  const selectJson = database
-    .select({ json: sql<string>`${records.json}` })
-    .from(records)
-    .where(
-      and(
-        eq(records.userId, sql.placeholder("userId")),
-        eq(records.collection, sql.placeholder("collection")),
-        isNotNull(records.json),
-      ),
-    )
-    .prepare("select_synced_records");
+  const selectRevision = prepareQuery<{ revision: string }>(
+    database,
+    "select_collection_revision",
+    "select revision from collection_revisions where user_id = $1 and collection = $2",
+  );
+  const selectJson = prepareQuery<{ json: string }>(
+    database,
+    "select_synced_records",
+    "select json from synced_records where user_id = $1 and collection = $2 and json is not null",
+  );
 
   return {
-    async findRevision(key) {
-      const [row] = await selectRevision.execute({ ...key });
+    async findRevision({ userId, collection }) {
+      const [row] = await selectRevision(userId, collection);
       return row?.revision;
     },
-    async listJson(key) {
-      const rows = await selectJson.execute({ ...key });
+    async listJson({ userId, collection }) {
+      const rows = await selectJson(userId, collection);
       return rows.map((row) => row.json);
     },
     write: ({ userId, collection }, id, decide) =>
