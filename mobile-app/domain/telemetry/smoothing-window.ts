@@ -9,6 +9,7 @@ interface Bucket {
   speedSumKmh: number;
 }
 
+/** Oldest first. */
 export type SmoothingWindow = readonly Bucket[];
 
 export interface WindowMeans {
@@ -41,7 +42,9 @@ export function addToWindow(
     speedCount: speedKmh === null ? 0 : 1,
     speedSumKmh: speedKmh ?? 0,
   };
-  const buckets = window.filter((bucket) => bucket.timeS < timeS && bucket.timeS > timeS - WINDOW_DURATION_S);
+  const startIndex = window.findIndex((bucket) => bucket.timeS > timeS - WINDOW_DURATION_S);
+  const endIndex = window.findLastIndex((bucket) => bucket.timeS < timeS) + 1;
+  const buckets = startIndex < 0 ? [] : window.slice(startIndex, endIndex);
   const latest = window.at(-1);
   buckets.push(latest?.timeS === timeS ? addBuckets(latest, added) : added);
   return buckets;
@@ -49,15 +52,12 @@ export function addToWindow(
 
 /** `window` must hold at least one frame. */
 export function getWindowMeans(window: SmoothingWindow): WindowMeans {
-  const total = { frameCount: 0, powerSumKW: 0, speedCount: 0, speedSumKmh: 0 };
+  let [frameCount, powerSumKW, speedCount, speedSumKmh] = [0, 0, 0, 0];
   for (const bucket of window) {
-    total.frameCount += bucket.frameCount;
-    total.powerSumKW += bucket.powerSumKW;
-    total.speedCount += bucket.speedCount;
-    total.speedSumKmh += bucket.speedSumKmh;
+    frameCount += bucket.frameCount;
+    powerSumKW += bucket.powerSumKW;
+    speedCount += bucket.speedCount;
+    speedSumKmh += bucket.speedSumKmh;
   }
-  return {
-    powerKW: total.powerSumKW / total.frameCount,
-    speedKmh: total.speedCount > 0 ? total.speedSumKmh / total.speedCount : null,
-  };
+  return { powerKW: powerSumKW / frameCount, speedKmh: speedCount > 0 ? speedSumKmh / speedCount : null };
 }
