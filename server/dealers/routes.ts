@@ -1,26 +1,13 @@
-import {
-  type Dealer,
-  MAX_NEARBY_DEALERS,
-  type NearbyDealer,
-  nearbyDealerSchema,
-} from "@leeway/contract/dealers";
+import { MAX_NEARBY_DEALERS, nearbyDealerSchema } from "@leeway/contract/dealers";
 import type { Coordinate } from "@leeway/contract/fields";
 import type * as z from "zod";
 import type { ApiDependencies } from "../dependencies";
 import { coordinateQuerySchema } from "../geo/query-schemas";
-import { getGreatCircleDistanceKm } from "../geo/sphere";
 import { ApiError } from "../http/api-error";
 import { createRouter, describeJsonResponse, ERROR_RESPONSES, type Router } from "../http/router";
 import { placeQuerySchema, resolvePlace } from "../places/search-places";
 
 const querySchema = coordinateQuerySchema.extend({ place: placeQuerySchema }).partial();
-
-/** Rounds the distance to metres. */
-function addDistance(dealer: Dealer, origin: Coordinate): NearbyDealer {
-  const { id, name, lat, lon, phone, email, address } = dealer;
-  const distanceKm = Math.round(getGreatCircleDistanceKm(origin, dealer) * 1000) / 1000;
-  return { id, name, lat, lon, phone, email, address, distanceKm };
-}
 
 export function createDealerRoutes({ repositories: { dealers, places } }: ApiDependencies): Router {
   const router = createRouter();
@@ -44,11 +31,7 @@ export function createDealerRoutes({ repositories: { dealers, places } }: ApiDep
     },
     async (context) => {
       const origin = await resolveOrigin(context.req.valid("query"));
-      const nearestDealers = await dealers.listNearest(origin, MAX_NEARBY_DEALERS);
-      return context.json(
-        nearestDealers.map((dealer) => addDistance(dealer, origin)),
-        200,
-      );
+      return context.json(await dealers.listNearest(origin, MAX_NEARBY_DEALERS), 200);
     },
   );
 

@@ -1,6 +1,6 @@
 import type { Dealer } from "@leeway/contract/dealers";
 import type { DealerRepository } from "@leeway/server/dealers/repository";
-import { sortByDistance } from "@leeway/server/geo/sphere";
+import { getGreatCircleDistanceKm, sortByDistance } from "@leeway/server/geo/sphere";
 import { createImportedTable } from "./imported-table";
 
 export function createMemoryDealerRepository(): DealerRepository {
@@ -8,6 +8,12 @@ export function createMemoryDealerRepository(): DealerRepository {
   return {
     importBatches,
     listInBox,
-    listNearest: async (origin, limit) => sortByDistance(listAll(), origin).slice(0, limit),
+    listNearest: async (origin, limit) =>
+      sortByDistance(listAll(), origin)
+        .slice(0, limit)
+        .map((dealer) => ({
+          ...dealer,
+          distanceKm: Math.round(1000 * getGreatCircleDistanceKm(origin, dealer)) / 1000,
+        })),
   };
 }
