@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-export const contentTypeSchema = z.enum(["tutorial", "manualSection"]);
+const contentTypeSchema = z.enum(["tutorial", "manualSection"]);
 export type ContentType = z.infer<typeof contentTypeSchema>;
 
 /** Ids and image names become file names on the phone, so neither can hold a path separator. */

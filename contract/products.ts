@@ -7,7 +7,7 @@ import { syncedRecordSchema } from "./sync";
 export const DUPLICATE_SERIAL_MESSAGE = "Already added";
 export const PRODUCT_LIMIT_MESSAGE = `You can keep up to ${LIMITS.products} products. Delete one first.`;
 
-export const serialSchema = z
+const serialSchema = z
   .string()
   .overwrite((serial) => serial.replace(/[\s-]/g, "").toUpperCase())
   .regex(/^[A-Z0-9]{8,12}$/, "A serial number has 8 to 12 letters and digits.");

@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { withDatabase } from "./database/with-database";
+import { runWithDatabase } from "./database/run-with-database";
 import { exitWithError } from "./exit-with-error";
 import { createPublishFirmwareCommand } from "./firmware/publish-command";
 import { createImportCommands } from "./imports/import-commands";
@@ -9,7 +9,7 @@ const program = new Command("npm run admin --").description("Operator commands. 
 program
   .command("migrate")
   .description("apply pending migrations")
-  .action(() => withDatabase(async () => console.log("The database is up to date.")));
+  .action(() => runWithDatabase(async () => console.log("The database is up to date.")));
 
 for (const command of createImportCommands()) program.addCommand(command);
 program.addCommand(createPublishFirmwareCommand());

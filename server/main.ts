@@ -4,7 +4,7 @@ import { createApi } from "./api";
 import { readConfig } from "./config";
 import { connectDatabase } from "./database/connection";
 import { createPostgresRepositories } from "./database/postgres-repositories";
-import { withDatabase } from "./database/with-database";
+import { runWithDatabase } from "./database/run-with-database";
 import { exitWithError } from "./exit-with-error";
 import { startHttpServer } from "./http/http-server";
 import { loadContentLibrary } from "./learn/load-content-library";
@@ -22,7 +22,7 @@ async function startServer(): Promise<void> {
   const config = readConfig(process.env);
   const logger = pino({ level: config.LOG_LEVEL });
   // This also applies pending migrations, on a pool without the query timeout.
-  await withDatabase(purgeExpiredRows);
+  await runWithDatabase(purgeExpiredRows);
 
   const database = connectDatabase(config.DATABASE_URL, QUERY_TIMEOUT_MS);
   const repositories = createPostgresRepositories(database);

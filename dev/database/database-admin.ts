@@ -11,7 +11,7 @@ function getDatabaseUrl(databaseName: string): string {
 }
 
 /** Runs `statement` in the maintenance database of the DATABASE_URL server. */
-export async function runAdminStatement(statement: string): Promise<void> {
+async function runAdminStatement(statement: string): Promise<void> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl("postgres"),
     connectionTimeoutMillis: 3_000,

@@ -15,7 +15,7 @@ import { createFakeBackend } from "./fake-backend";
 
 const SERVER_ENTRY_PATH = fileURLToPath(new URL("../../server/main.ts", import.meta.url));
 
-async function listen(
+async function startHttpServer(
   port: number,
   fetch: (request: Request) => Response | Promise<Response>,
 ): Promise<Stop> {
@@ -37,7 +37,7 @@ export async function startRealBackend(ports: PortNumbers, databaseUrl: string):
   await promisify(mailCatcher.listen)();
 
   const appOrigin = getOrigin(ports.app);
-  const stopControlApi = await listen(
+  const stopControlApi = await startHttpServer(
     ports.control,
     createControlApi({ repositories, mails, switches: null, appOrigin }).fetch,
   );
@@ -68,6 +68,9 @@ export async function startRealBackend(ports: PortNumbers, databaseUrl: string):
 /** Starts the in-memory API and the control API. */
 export async function startFakeBackend(ports: PortNumbers): Promise<Stop> {
   const { fakeApi, controlApi } = await createFakeBackend(getOrigin(ports.app));
-  const stops = [await listen(ports.api, fakeApi.fetch), await listen(ports.control, controlApi.fetch)];
+  const stops = [
+    await startHttpServer(ports.api, fakeApi.fetch),
+    await startHttpServer(ports.control, controlApi.fetch),
+  ];
   return async () => void (await Promise.all(stops.map((stop) => stop())));
 }

@@ -30,7 +30,7 @@ const replayFileSchema = z.object({
   outings: z.array(z.object({ samples: z.array(sampleSchema) })),
 });
 
-function toTimedSample({ frame, position }: z.infer<typeof sampleSchema>): TimedSample {
+function convertToTimedSample({ frame, position }: z.infer<typeof sampleSchema>): TimedSample {
   const timeMs = frame.t * 1000;
   if (!position) return { timeMs, frame, position: null };
   const { lat, lon } = position;
@@ -47,6 +47,6 @@ export function replayFile(text: string): ReplayResult {
   if (error) throw new Error(z.prettifyError({ issues: error.issues.slice(0, 1) }));
   return replayOutings(
     data,
-    data.outings.map((outing) => outing.samples.map(toTimedSample)),
+    data.outings.map((outing) => outing.samples.map(convertToTimedSample)),
   );
 }

@@ -17,24 +17,24 @@ const SEARCH_LABEL = "Search tutorials and the manual";
 
 jest.useFakeTimers();
 
-const settleRequests = () => advanceTimers(100);
+const waitForRequests = () => advanceTimers(100);
 
 async function openLearn(server = createContentServer()) {
   const phone = await renderGuestApp(await launchPhone({ server }));
   await openTab("Learn");
-  await settleRequests();
+  await waitForRequests();
   return phone;
 }
 
 async function pressAndSettle(name: string) {
   await press(name);
-  await settleRequests();
+  await waitForRequests();
 }
 
 async function reopenLearn(phone: TestPhone, { isOnline }: { isOnline: boolean }) {
   await restartApp(phone, { isOnline });
   await openTab("Learn");
-  await settleRequests();
+  await waitForRequests();
 }
 
 /** Opens the Operation section with `bodyMarkdown` as its text. */
@@ -43,7 +43,7 @@ async function openArticle(bodyMarkdown: string, anchor?: string) {
   server.publishUpdate("operation", { bodyMarkdown });
   const phone = await renderGuestApp(await launchPhone({ server }));
   await navigate("Article", { articleId: "operation", anchor });
-  await settleRequests();
+  await waitForRequests();
   return phone;
 }
 
@@ -74,10 +74,10 @@ describe("downloads", () => {
   it("loads the list by itself once a new install is online", async () => {
     const phone = await renderGuestApp(await launchPhone({ isOnline: false }));
     await openTab("Learn");
-    await settleRequests();
+    await waitForRequests();
 
     act(() => phone.system.setOnline(true));
-    await settleRequests();
+    await waitForRequests();
 
     expect(screen.getByText("Operation")).toBeOnTheScreen();
   });
@@ -215,7 +215,7 @@ describe("the reader", () => {
     await renderGuestApp(await launchPhone({ isOnline: false }));
 
     await navigate("Article", { articleId: "operation" });
-    await settleRequests();
+    await waitForRequests();
 
     expect(screen.getByText("Needs connection")).toBeOnTheScreen();
   });
@@ -223,7 +223,7 @@ describe("the reader", () => {
   it("leads to Learn from an article that does not exist", async () => {
     await renderGuestApp();
     await navigate("Article", { articleId: "rowing" });
-    await settleRequests();
+    await waitForRequests();
 
     await pressAndSettle("Open Learn");
 

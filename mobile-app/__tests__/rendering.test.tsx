@@ -24,12 +24,12 @@ async function renderProfiledApp() {
   await advanceTimers();
   await openTab("Map");
   await openTab("Dashboard");
-  await cruise(phone, 5);
+  await driveBoat(phone, 5);
   return { ...phone, onCommit };
 }
 
 /** Each second has one frame and, separately, one position. */
-async function cruise({ boat, device }, durationS) {
+async function driveBoat({ boat, device }, durationS) {
   for (let second = 0; second < durationS; second++) {
     boat.step(1);
     await act(() => device.emitPosition(boat.getPosition()));
@@ -41,7 +41,7 @@ it("commits at most once per frame on the Dashboard", async () => {
   const phone = await renderProfiledApp();
   phone.onCommit.mockClear();
 
-  await cruise(phone, FRAME_COUNT);
+  await driveBoat(phone, FRAME_COUNT);
 
   expect(phone.onCommit.mock.calls.length).toBeLessThanOrEqual(FRAME_COUNT);
 });
@@ -49,10 +49,10 @@ it("commits at most once per frame on the Dashboard", async () => {
 it("commits nothing for frames while the Dashboard and the Map are out of view", async () => {
   const phone = await renderProfiledApp();
   await openTab("Profile");
-  await cruise(phone, 2);
+  await driveBoat(phone, 2);
   phone.onCommit.mockClear();
 
-  await cruise(phone, FRAME_COUNT);
+  await driveBoat(phone, FRAME_COUNT);
 
   expect(phone.onCommit).not.toHaveBeenCalled();
 });

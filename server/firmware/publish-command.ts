@@ -1,6 +1,6 @@
 import { readFile, stat } from "node:fs/promises";
 import { Command } from "commander";
-import { withDatabase } from "../database/with-database";
+import { runWithDatabase } from "../database/run-with-database";
 import { checkImageSize, publishFirmware } from "./publish-firmware";
 
 interface PublishOptions {
@@ -14,7 +14,7 @@ interface PublishOptions {
 async function publishImageFile(imagePath: string, options: PublishOptions): Promise<void> {
   checkImageSize((await stat(imagePath)).size);
   const image = await readFile(imagePath);
-  await withDatabase(async ({ firmware }) => {
+  await runWithDatabase(async ({ firmware }) => {
     const { target, version, models, sizeBytes, sha256 } = await publishFirmware(firmware, {
       target: options.target,
       version: options.version,

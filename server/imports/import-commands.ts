@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { withDatabase } from "../database/with-database";
+import { runWithDatabase } from "../database/run-with-database";
 import { parseDealerCsv } from "../dealers/parse-dealer-csv";
 import { parseGeoNames, parseRegionNames } from "../places/parse-geonames";
 import { parsePoiGeoJson } from "../pois/parse-poi-geojson";
@@ -25,7 +25,7 @@ function runImport<T extends { id: string }>(
   source: RecordSource<T>,
   { replace }: CommandOptions,
 ): Promise<void> {
-  return withDatabase(async (repositories) => {
+  return runWithDatabase(async (repositories) => {
     const summary = await importRecords(selectTarget(repositories), source, {
       mode: replace ? "replace" : "merge",
       onProgress: (importedCount) => console.log(`Written so far: ${importedCount}`),

@@ -1,6 +1,6 @@
 import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
-async function cruise(app: AppDriver, throttlePct: number, minuteCount: number): Promise<void> {
+async function driveBoat(app: AppDriver, throttlePct: number, minuteCount: number): Promise<void> {
   await app.page.evaluate((value) => preview.boat.setThrottle(value), throttlePct);
   await app.page.clock.runFor(minuteCount * 60_000);
 }
@@ -8,13 +8,13 @@ async function cruise(app: AppDriver, throttlePct: number, minuteCount: number):
 async function openCharts(app: AppDriver): Promise<void> {
   await app.connect({ batteryPct: 95 });
   await app.navigate("Alarms");
-  await cruise(app, 30, 4);
-  await cruise(app, 60, 7);
+  await driveBoat(app, 30, 4);
+  await driveBoat(app, 60, 7);
   await app.page.evaluate(() => preview.simulator.stopFrames());
-  await cruise(app, 60, 1);
+  await driveBoat(app, 60, 1);
   await app.page.evaluate(() => preview.simulator.startFrames());
-  await cruise(app, 20, 4);
-  await cruise(app, 42, 14);
+  await driveBoat(app, 20, 4);
+  await driveBoat(app, 42, 14);
   await app.navigate("Gauges");
 }
 
@@ -76,7 +76,7 @@ export const STATES: ScreenshotState[] = [
     async prepare(app) {
       await app.connect();
       // A moving boat would restart the connection attempts.
-      await cruise(app, 0, 1);
+      await driveBoat(app, 0, 1);
       await app.page.evaluate(() => preview.simulator.setInRange(false));
       await app.page.clock.runFor(125_000);
       await app.waitForText("Reconnect");

@@ -24,7 +24,7 @@ async function startSlowTransfer(app: AppDriver): Promise<void> {
   await app.page.evaluate(() => preview.simulator.setTransferRate(450));
 }
 
-async function loseRestartingModule(app: AppDriver): Promise<void> {
+async function disconnectDuringRestart(app: AppDriver): Promise<void> {
   await openUpdates(app);
   await startUpdate(app, null);
   await app.waitForText("Restarting and checking");
@@ -105,9 +105,9 @@ export const STATES: ScreenshotState[] = [
   }),
   createState("sending", startSlowTransfer),
   createState("leave", startSlowTransfer, (app) => app.press("Back")),
-  createState("restarting", loseRestartingModule),
+  createState("restarting", disconnectDuringRestart),
   {
-    ...createState("unconfirmed", loseRestartingModule, (app) => app.page.clock.runFor(90_000)),
+    ...createState("unconfirmed", disconnectDuringRestart, (app) => app.page.clock.runFor(90_000)),
     usesClock: true,
   },
   createState("failed", openUpdates, async (app) => {

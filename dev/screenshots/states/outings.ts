@@ -66,7 +66,7 @@ async function startTracking(app: AppDriver, prepareDevice: () => void): Promise
 }
 
 /** The permission is withdrawn without the app's knowledge, which silences the GPS. */
-function silenceGps(app: AppDriver): Promise<void> {
+function stopPositions(app: AppDriver): Promise<void> {
   return app.page.evaluate(() => preview.phone?.device.permissions.location.setStatus("denied"));
 }
 
@@ -106,7 +106,7 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await setLocationPermission(app, "denied");
   },
   async "card-location-services-off"(app) {
-    await silenceGps(app);
+    await stopPositions(app);
     await app.connect();
     await app.waitForText("Turn on location services");
   },
@@ -149,7 +149,7 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await app.navigate("ReturnPoint");
   },
   async "return-point-no-position"(app) {
-    await silenceGps(app);
+    await stopPositions(app);
     await app.connect();
     await app.navigate("ReturnPoint");
     await app.waitForText("Waiting for your position");
@@ -175,7 +175,7 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
 const CLOCK_PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
   async "card-no-position"(app) {
     await app.connect();
-    await silenceGps(app);
+    await stopPositions(app);
     await app.page.clock.runFor(32_000);
     await app.waitForText("Waiting for your phone's position");
   },

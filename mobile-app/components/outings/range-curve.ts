@@ -9,7 +9,7 @@ export interface RangePoint {
   rangeKm: number;
 }
 
-function toRangePoint({ speedKmh, powerKW }: ModelTableRow, capacityKWh: number): RangePoint {
+function convertToRangePoint({ speedKmh, powerKW }: ModelTableRow, capacityKWh: number): RangePoint {
   return { speedKmh, rangeKm: (capacityKWh / powerKW) * speedKmh };
 }
 
@@ -17,7 +17,7 @@ function toRangePoint({ speedKmh, powerKW }: ModelTableRow, capacityKWh: number)
 export function buildRangeCurve(table: readonly ModelTableRow[], capacityKWh: number): RangePoint[] {
   return table
     .filter((row) => row.throttlePct >= MIN_THROTTLE_PCT)
-    .map((row) => toRangePoint(row, capacityKWh));
+    .map((row) => convertToRangePoint(row, capacityKWh));
 }
 
 export function getRangeAtSpeedKm(
@@ -25,5 +25,5 @@ export function getRangeAtSpeedKm(
   capacityKWh: number,
   speedKmh: number,
 ): number {
-  return toRangePoint(interpolateRow(table, "speedKmh", speedKmh), capacityKWh).rangeKm;
+  return convertToRangePoint(interpolateRow(table, "speedKmh", speedKmh), capacityKWh).rangeKm;
 }

@@ -80,7 +80,7 @@ function classifyBudget(budget: EnergyBudget): AdviceLevel {
   return minutesUntilTurn <= TURN_SOON_MINUTES ? "turn-soon" : "enough";
 }
 
-function settleLevel(
+function applyHysteresis(
   budget: EnergyBudget,
   memory: AdviceMemory,
   nowMs: number,
@@ -136,7 +136,7 @@ export function decideAdvice(
   memory: AdviceMemory,
   nowMs: number,
 ): { advice: Advice; memory: AdviceMemory } {
-  const settled = settleLevel(budget, memory, nowMs);
+  const settled = applyHysteresis(budget, memory, nowMs);
   const advice = buildAdvice(settled.level, budget, memory.namedPowerKW);
   const namedPowerKW = advice.kind === "change-speed" ? advice.speed.powerKW : null;
   return { advice, memory: { ...settled, namedPowerKW } };

@@ -33,6 +33,6 @@ export function predictSpeedKmh(model: SpeedPowerModel, powerKW: number): number
 }
 
 /** The model table with the boat's own speeds. */
-export function toModelTable(model: SpeedPowerModel): ModelTableRow[] {
+export function convertToModelTable(model: SpeedPowerModel): ModelTableRow[] {
   return model.table.map((row) => ({ ...row, speedKmh: predictSpeedKmh(model, row.powerKW) }));
 }

@@ -7,15 +7,15 @@ const CANCELLATION_PATTERN = /UserCancelled|ERR_USER_CANCELLED|NotAllowedError/;
 export function createNativePasskeys(): Passkeys {
   return {
     isSupported,
-    create: (options) => toPasskeyResult(create(options as Parameters<typeof create>[0])),
-    get: (options) => toPasskeyResult(get(options as Parameters<typeof get>[0])),
+    create: (options) => convertToPasskeyResult(create(options as Parameters<typeof create>[0])),
+    get: (options) => convertToPasskeyResult(get(options as Parameters<typeof get>[0])),
   };
 }
 
-async function toPasskeyResult(ceremony: Promise<object | null>): Promise<PasskeyResult> {
+async function convertToPasskeyResult(ceremony: Promise<object | null>): Promise<PasskeyResult> {
   try {
     const credential = await ceremony;
-    return credential ? { type: "completed", credential: toJson(credential) } : { type: "cancelled" };
+    return credential ? { type: "completed", credential: convertToJson(credential) } : { type: "cancelled" };
   } catch (error) {
     if (isCancellation(error)) return { type: "cancelled" };
     throw error;
@@ -23,7 +23,7 @@ async function toPasskeyResult(ceremony: Promise<object | null>): Promise<Passke
 }
 
 /** Drops the library's `getPublicKey` method, and the nulls that the native modules send for absent fields. */
-function toJson(credential: object): WebAuthnJson {
+function convertToJson(credential: object): WebAuthnJson {
   return JSON.parse(JSON.stringify(credential, (_key, value) => value ?? undefined));
 }
 

@@ -59,7 +59,7 @@ export function createExpoLocationService(): LocationService {
         TRACKING_TASK_NAME,
         async ({ data, error }) => {
           // A failed fix still wakes the handler, so that it can notice the lost position and check the battery.
-          await handler(error ? [] : data.locations.map(toPosition));
+          await handler(error ? [] : data.locations.map(convertToPosition));
         },
       );
     },
@@ -72,7 +72,7 @@ async function startPositionWatch(
 ): Promise<NativeSubscription> {
   const subscription = await Location.watchPositionAsync(
     { ...UPDATE_OPTIONS, ...NO_SETTINGS_DIALOG },
-    (location) => onPosition(toPosition(location)),
+    (location) => onPosition(convertToPosition(location)),
     (reason) => onError(new Error(reason)),
   );
   // With location services off, Android's watch is silent. It delivers positions once they are switched on.
@@ -84,10 +84,10 @@ async function readRecentPosition(): Promise<Position> {
   const cached = await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS });
   // A lower accuracy relies on Wi-Fi and cell towers, which open water lacks.
   const options = { accuracy: Location.Accuracy.High, ...NO_SETTINGS_DIALOG };
-  return toPosition(cached ?? (await Location.getCurrentPositionAsync(options)));
+  return convertToPosition(cached ?? (await Location.getCurrentPositionAsync(options)));
 }
 
-function toPosition({ coords, timestamp }: Location.LocationObject): Position {
+function convertToPosition({ coords, timestamp }: Location.LocationObject): Position {
   const speedMetersPerSecond = readMeasurement(coords.speed);
   return {
     lat: coords.latitude,

@@ -13,23 +13,23 @@ import type { MapRegion } from "@/domain/ports/map-view";
 /** On Android both edges of a full turn are the same longitude, which leaves an empty area. */
 const MAX_LONGITUDE_DELTA = 359;
 
-export function toLatLng({ lat, lon }: Coordinate): LatLng {
+export function convertToLatLng({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-export function toCoordinate({ latitude, longitude }: LatLng): Coordinate {
+export function convertToCoordinate({ latitude, longitude }: LatLng): Coordinate {
   return { lat: latitude, lon: wrapLongitude(longitude) };
 }
 
-export function toNativeRegion(bounds: Bounds): Region {
+export function convertToNativeRegion(bounds: Bounds): Region {
   return {
-    ...toLatLng(getBoundsCenter(bounds)),
+    ...convertToLatLng(getBoundsCenter(bounds)),
     latitudeDelta: bounds.north - bounds.south,
     longitudeDelta: Math.min(getLongitudeSpanDeg(bounds), MAX_LONGITUDE_DELTA),
   };
 }
 
-export function toMapRegion(region: Region, width: number): MapRegion {
+export function convertToMapRegion(region: Region, width: number): MapRegion {
   // Android reports east minus west, which is negative across the 180° meridian.
   const spanDeg = region.longitudeDelta > 0 ? region.longitudeDelta : region.longitudeDelta + 360;
   return {

@@ -6,7 +6,7 @@ import MapView, { type MapPressEvent } from "react-native-maps";
 import { NO_PADDING, type Size } from "@/domain/map/viewport";
 import type { MapViewProps } from "@/domain/ports/map-view";
 import { buildGoogleMapStyle } from "./google-map-style";
-import { toCoordinate } from "./native-coordinates";
+import { convertToCoordinate } from "./native-coordinates";
 import { MarkerLayer, OwnPositionMarker } from "./native-markers";
 import { DimmingOverlay, LineOverlay, RingOverlay } from "./native-overlays";
 import { useNativeCamera } from "./use-native-camera";
@@ -41,7 +41,7 @@ function MeasuredMap(props: MapViewProps & { size: Size }): ReactElement {
   const cameraProps = useNativeCamera(props, props.size);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
-    if (nativeEvent.action !== "marker-press") props.onPress?.(toCoordinate(nativeEvent.coordinate));
+    if (nativeEvent.action !== "marker-press") props.onPress?.(convertToCoordinate(nativeEvent.coordinate));
   }
 
   return (
@@ -61,7 +61,7 @@ function MeasuredMap(props: MapViewProps & { size: Size }): ReactElement {
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
       onPress={handlePress}
-      onLongPress={(event) => props.onLongPress?.(toCoordinate(event.nativeEvent.coordinate))}
+      onLongPress={(event) => props.onLongPress?.(convertToCoordinate(event.nativeEvent.coordinate))}
     >
       {Platform.OS === "ios" && theme.style === "night" && <DimmingOverlay color={theme.landColor} />}
       {ring && <RingOverlay ring={ring} theme={theme} />}

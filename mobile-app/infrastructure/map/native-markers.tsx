@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { type MapMarkerProps, Marker, type MapMarker as MarkerHandle } from "react-native-maps";
 import type { MapTheme, MapViewProps, OwnPosition } from "@/domain/ports/map-view";
 import { getMarkerSymbol, getMarkerZIndex, MarkerView, Z_INDEXES } from "./marker-view";
-import { toCoordinate, toLatLng } from "./native-coordinates";
+import { convertToCoordinate, convertToLatLng } from "./native-coordinates";
 import { OwnPositionView } from "./own-position-view";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -32,7 +32,7 @@ export function ViewMarker({ coordinate, appearanceKey, ...markerProps }: ViewMa
   return (
     <Marker
       ref={markerRef}
-      coordinate={toLatLng(coordinate)}
+      coordinate={convertToLatLng(coordinate)}
       anchor={CENTER_ANCHOR}
       tracksViewChanges={false}
       stopPropagation
@@ -62,7 +62,7 @@ export const MarkerLayer = memo(function MarkerLayer({
       accessibilityLabel={marker.accessibilityLabel}
       accessibilityState={{ selected: marker.isSelected }}
       onPress={() => onMarkerPress?.(marker.id)}
-      onDragEnd={(event) => onMarkerDragEnd?.(marker.id, toCoordinate(event.nativeEvent.coordinate))}
+      onDragEnd={(event) => onMarkerDragEnd?.(marker.id, convertToCoordinate(event.nativeEvent.coordinate))}
     >
       <MarkerView marker={marker} theme={theme} />
     </ViewMarker>

@@ -4,17 +4,17 @@ import { Circle, Polygon, Polyline } from "react-native-maps";
 import { splitAtAntimeridian } from "@/domain/map/antimeridian";
 import type { MapLine, MapTheme, RangeRing } from "@/domain/ports/map-view";
 import { Z_INDEXES } from "./marker-view";
-import { toLatLng } from "./native-coordinates";
+import { convertToLatLng } from "./native-coordinates";
 import { ViewMarker } from "./native-markers";
 import { getRingLabelCoordinate, RingLabelView } from "./ring-label-view";
 import { DASH_PATTERN, getRingFillColor, LINE_WIDTH, RING_OUTLINE_WIDTH, RING_WIDTH } from "./stroke-styles";
 
 /** Android takes dash patterns and the stroke width of a circle in pixels, and every other length in points. */
-function toNativeLength(points: number): number {
+function convertToNativeLength(points: number): number {
   return Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(points) : points;
 }
 
-const NATIVE_DASH_PATTERN = DASH_PATTERN.map(toNativeLength);
+const NATIVE_DASH_PATTERN = DASH_PATTERN.map(convertToNativeLength);
 
 export const LineOverlay = memo(function LineOverlay({
   path,
@@ -26,7 +26,7 @@ export const LineOverlay = memo(function LineOverlay({
     <Polyline
       // biome-ignore lint/suspicious/noArrayIndexKey: the parts of a line have no identity but their order.
       key={partIndex}
-      coordinates={part.map(toLatLng)}
+      coordinates={part.map(convertToLatLng)}
       strokeColor={color}
       strokeWidth={LINE_WIDTH}
       lineJoin="round"
@@ -43,18 +43,18 @@ interface RingOverlayProps {
 }
 
 export function RingOverlay({ ring, theme }: RingOverlayProps): ReactElement {
-  const geometry = { center: toLatLng(ring.center), radius: ring.radiusKm * 1000 };
+  const geometry = { center: convertToLatLng(ring.center), radius: ring.radiusKm * 1000 };
   return (
     <>
       <Circle
         {...geometry}
         strokeColor={theme.contrastColor}
-        strokeWidth={toNativeLength(RING_OUTLINE_WIDTH)}
+        strokeWidth={convertToNativeLength(RING_OUTLINE_WIDTH)}
       />
       <Circle
         {...geometry}
         strokeColor={ring.color}
-        strokeWidth={toNativeLength(RING_WIDTH)}
+        strokeWidth={convertToNativeLength(RING_WIDTH)}
         fillColor={getRingFillColor(ring.color)}
       />
       <ViewMarker

@@ -3,7 +3,7 @@ import type MapView from "react-native-maps";
 import type { Region } from "react-native-maps";
 import { getInnerSize, getViewportBounds, NO_PADDING, resolveCamera, type Size } from "@/domain/map/viewport";
 import type { CameraRequest, EdgePadding, MapRegion, MapViewProps } from "@/domain/ports/map-view";
-import { toMapRegion, toNativeRegion } from "./native-coordinates";
+import { convertToMapRegion, convertToNativeRegion } from "./native-coordinates";
 
 const ANIMATION_DURATION_MS = 400;
 
@@ -41,7 +41,7 @@ export function useNativeCamera(
     const durationMs = appliedCameraRef.current ? ANIMATION_DURATION_MS : 0;
     appliedCameraRef.current = request;
     ref.current?.animateToRegion(
-      toNativeRegion(resolveRegion(request, innerSize, region.zoom).bounds),
+      convertToNativeRegion(resolveRegion(request, innerSize, region.zoom).bounds),
       durationMs,
     );
   });
@@ -57,11 +57,11 @@ export function useNativeCamera(
   return {
     ref,
     // After a theme change, the new map starts where the last one stood.
-    initialRegion: toNativeRegion(region.bounds),
+    initialRegion: convertToNativeRegion(region.bounds),
     mapPadding: padding,
     onMapReady: () => setReadyStyle(theme.style),
     onRegionChangeComplete(nativeRegion: Region): void {
-      if (isReady) setRegion(toMapRegion(nativeRegion, innerSize.width));
+      if (isReady) setRegion(convertToMapRegion(nativeRegion, innerSize.width));
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Product } from "@leeway/contract/products";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { fitSpeedPowerModel, selectCurveOutings } from "@/domain/return/fit-speed-power-model";
-import { type SpeedPowerModel, toModelTable } from "@/domain/return/speed-power-model";
+import { convertToModelTable, type SpeedPowerModel } from "@/domain/return/speed-power-model";
 import type { LogbookStore } from "@/stores/outings/logbook-store";
 import { listOutboards, type ProductStore } from "@/stores/product-store";
 import type { ReadableStore } from "@/stores/readable-store";
@@ -30,7 +30,7 @@ export function createBoatCurveStore(products: ProductStore, logbook: LogbookSto
     if (previous && shallow(previous.outings, outings)) return previous;
     const table = findOutboardModel(outboard.model)?.table;
     const model = table && fitSpeedPowerModel(outings, table);
-    return { outings, fit: model ? { model, table: toModelTable(model) } : null };
+    return { outings, fit: model ? { model, table: convertToModelTable(model) } : null };
   }
 
   function deriveState(): void {

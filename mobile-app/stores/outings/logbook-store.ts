@@ -26,7 +26,7 @@ export function createLogbookStore(
   const overflow = dependencies.userStorage.createCollection("overflow-outings", outingSchema);
   const hasRoom = (): boolean => outings.getState().size < outingCollection.maxCount;
 
-  function admitOverflow(): void {
+  function moveOverflowToLogbook(): void {
     for (const outing of overflow.getState().values()) {
       if (!hasRoom()) return;
       outings.save(outing);
@@ -38,13 +38,13 @@ export function createLogbookStore(
     ...outings,
     overflow,
     add(outing) {
-      admitOverflow();
+      moveOverflowToLogbook();
       if (hasRoom()) outings.save(outing);
       else overflow.put(outing.id, outing);
     },
     remove(id) {
       outings.remove(id);
-      admitOverflow();
+      moveOverflowToLogbook();
     },
   };
 }

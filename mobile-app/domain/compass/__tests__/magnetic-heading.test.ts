@@ -12,7 +12,7 @@ function rotatePair(a: number, b: number, angleDeg: number) {
   return [a * Math.cos(angleRad) - b * Math.sin(angleRad), a * Math.sin(angleRad) + b * Math.cos(angleRad)];
 }
 
-function toPhoneAxes(vector: Vector3, headingDeg: number, pitchDeg: number, rollDeg: number) {
+function convertToPhoneAxes(vector: Vector3, headingDeg: number, pitchDeg: number, rollDeg: number) {
   const [turnedX, turnedY] = rotatePair(vector.x, vector.y, headingDeg);
   const [y, pitchedZ] = rotatePair(turnedY, vector.z, pitchDeg);
   const [z, x] = rotatePair(pitchedZ, turnedX, rollDeg);
@@ -32,9 +32,9 @@ describe("computeMagneticHeading", () => {
 
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 359 }), tiltDeg, tiltDeg, (...attitude) => {
-        const up = toPhoneAxes({ x: 0, y: 0, z: 9.81 }, ...attitude);
+        const up = convertToPhoneAxes({ x: 0, y: 0, z: 9.81 }, ...attitude);
 
-        const heading = computeMagneticHeading(toPhoneAxes(EARTH_FIELD, ...attitude), up);
+        const heading = computeMagneticHeading(convertToPhoneAxes(EARTH_FIELD, ...attitude), up);
 
         expect(getAngleDifferenceDeg(attitude[0], heading?.magneticDeg ?? Number.NaN)).toBeCloseTo(0, 6);
       }),

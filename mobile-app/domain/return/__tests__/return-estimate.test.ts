@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { getDestination } from "../../geo/geodesy";
 import { BACK, IDLE, leaveBerth, START, TABLE } from "../../outing/__tests__/voyage";
 import { fitSpeedPowerModel } from "../fit-speed-power-model";
-import { toModelTable } from "../speed-power-model";
+import { convertToModelTable } from "../speed-power-model";
 
 /** 4 km down a 2 km/h current. */
 const goDownstream = (options?: Parameters<typeof leaveBerth>[0]) =>
@@ -195,7 +195,7 @@ describe("fitSpeedPowerModel", () => {
       .run(1200, { ...BACK, speedKmh: 8, driftKmh: -2 })
       .finish();
     const model = fitSpeedPowerModel([outing], TABLE);
-    expect(model && toModelTable(model)[2]?.speedKmh).toBeCloseTo(10, 1);
+    expect(model && convertToModelTable(model)[2]?.speedKmh).toBeCloseTo(10, 1);
   });
 
   it("ignores a one-way outing", () => {

@@ -8,7 +8,7 @@ const IMAGE_PATH = "/content/images/mooring-lines.svg";
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const settleDownloads = () => vi.advanceTimersByTimeAsync(1_000);
+const waitForDownloads = () => vi.advanceTimersByTimeAsync(1_000);
 
 function listSavedIds({ stores }: TestPhone) {
   return stores.content.saved.getState().articles.map(({ id }) => id);
@@ -69,7 +69,7 @@ describe("an update", () => {
     server.responders.set(IMAGE_PATH, () => new Promise(() => {}));
 
     void phone.stores.content.download(["docking"]);
-    await settleDownloads();
+    await waitForDownloads();
 
     await expectReadableOffline(phone, earlierCopy);
   });
@@ -150,7 +150,7 @@ describe("the manual", () => {
     await phone.signIn();
     phone.system.setOnline(isOnline);
     phone.stores.products.add(model, "AB12CD34");
-    await settleDownloads();
+    await waitForDownloads();
     return phone;
   }
 
@@ -166,7 +166,7 @@ describe("the manual", () => {
     const phone = await launchOwnersPhone({ isOnline: false });
 
     phone.system.setOnline(true);
-    await settleDownloads();
+    await waitForDownloads();
 
     expect(listSavedIds(phone)).toEqual(MANUAL_IDS);
   });
@@ -175,7 +175,7 @@ describe("the manual", () => {
     const offlinePhone = await launchOwnersPhone({ isOnline: false });
 
     const phone = await offlinePhone.restart({ isOnline: true });
-    await settleDownloads();
+    await waitForDownloads();
 
     expect(listSavedIds(phone)).toEqual(MANUAL_IDS);
   });
@@ -185,7 +185,7 @@ describe("the manual", () => {
     const newPhone = await launchPhone({ server });
 
     await newPhone.signIn();
-    await settleDownloads();
+    await waitForDownloads();
 
     expect(listSavedIds(newPhone)).toEqual(MANUAL_IDS);
   });
@@ -196,7 +196,7 @@ describe("the manual", () => {
 
     const phone = await firstPhone.restart();
     phone.stores.products.add("Leeway 3", "EF56GH78");
-    await settleDownloads();
+    await waitForDownloads();
 
     expect(listSavedIds(phone)).toEqual(["operation", "maintenance"]);
   });
@@ -206,7 +206,7 @@ describe("the manual", () => {
     phone.server.requests.length = 0;
 
     await phone.restart();
-    await settleDownloads();
+    await waitForDownloads();
 
     expect(phone.server.requests).not.toContain("GET /content");
   });

@@ -58,7 +58,7 @@ function summarizeData(trips, products, { displayName }) {
   };
 }
 
-async function settleSystem(server, phones) {
+async function synchronizeAll(server, phones) {
   server.dropsResponses = false;
   server.switches.delayMs = 0;
   await vi.advanceTimersByTimeAsync(20_000);
@@ -88,7 +88,7 @@ it("converges on the latest edits on two phones and the server, whatever faults 
         phones[phoneIndex] = (await STEPS[name]({ phone, trip, model, text: `STEP0000${index}` })) ?? phone;
         await vi.advanceTimersByTimeAsync(1_000);
       }
-      await settleSystem(server, phones);
+      await synchronizeAll(server, phones);
 
       const [trips, products, account] = await Promise.all(
         ["/trips", "/products", "/account"].map((path) => server.readAsUser(path)),

@@ -5,7 +5,9 @@ import { migrateDatabase } from "./migrate";
 import { createPostgresRepositories } from "./postgres-repositories";
 
 /** Migrates the database at DATABASE_URL, runs `runCommand` on it, and disconnects. */
-export async function withDatabase(runCommand: (repositories: Repositories) => Promise<void>): Promise<void> {
+export async function runWithDatabase(
+  runCommand: (repositories: Repositories) => Promise<void>,
+): Promise<void> {
   const database = connectDatabase(readDatabaseUrl(process.env));
   try {
     await migrateDatabase(database);
