@@ -31,7 +31,7 @@ function followBoat(device: FakeDevice, boat: SimulatedBoat): void {
   function reportMotion(): void {
     const position = boat.getPosition();
     void device.emitPosition(position);
-    device.emitHeading(position.courseDeg ?? 0);
+    if (device.state.hasCompass) device.emitHeading(position.courseDeg ?? 0);
   }
   reportMotion();
   setInterval(reportMotion, 1_000);

@@ -7,6 +7,8 @@ import { Chip, ChipRow, PanelSection, type SectionProps } from "../controls";
 
 /** Longer than the app's timeout. */
 const LONG_DELAY_MS = 12_000;
+/** The app first sees the boat at rest, and so knows where the outing starts. */
+const DEPARTURE_DELAY_MS = 3_000;
 
 function useControlStatus(): ControlStatus | null {
   const [status, setStatus] = useState<ControlStatus | null>(null);
@@ -31,7 +33,7 @@ export function ServerSection({ preview }: SectionProps): ReactElement {
   async function startDemo(): Promise<void> {
     await preview.signInAsDemoOwner();
     await preview.pairDemoOutboard();
-    preview.boat.setThrottle(CRUISE_THROTTLE_PCT);
+    setTimeout(() => preview.boat.setThrottle(CRUISE_THROTTLE_PCT), DEPARTURE_DELAY_MS);
   }
 
   return (

@@ -20,7 +20,15 @@ async function openCharts(app: AppDriver): Promise<void> {
 
 export const STATES: ScreenshotState[] = [
   { name: "dashboard-guest", prepare: (app) => app.continueAsGuest() },
-  { name: "dashboard-under-way", prepare: (app) => app.connect() },
+  {
+    name: "dashboard-under-way",
+    async prepare(app) {
+      await app.connect({ throttlePct: 0 });
+      await app.page.waitForFunction(() => preview.stores.location.getState().position);
+      await app.page.evaluate(() => preview.boat.setThrottle(42));
+      await app.waitForText("Enough to get back");
+    },
+  },
   {
     name: "dashboard-under-way-end",
     async prepare(app) {
