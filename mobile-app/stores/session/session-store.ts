@@ -78,12 +78,21 @@ export function createSessionStore(
     void clearToken();
   }
 
+  async function restoreToken(): Promise<void> {
+    try {
+      token = (await secrets.read(TOKEN_KEY)) ?? undefined;
+      // A sign-out on a full disk deletes the token but cannot store the new state.
+      if (token === undefined) state.reset();
+    } catch {
+      expireSession();
+    }
+  }
+
   async function restore(): Promise<void> {
-    const current = state.getState();
-    if (current.status === "signedIn") token = (await secrets.read(TOKEN_KEY).catch(() => null)) ?? undefined;
+    if (state.getState().status === "signedIn") await restoreToken();
     // The iOS keychain outlives a reinstallation.
     else void clearToken();
-    if (token === undefined) expireSession();
+    const current = state.getState();
     await userStorage.open("userId" in current ? getUserNamespace(current.userId) : GUEST_NAMESPACE);
     void revocation.revokePending();
   }

@@ -51,6 +51,18 @@ it("removes synced data from the phone at sign-out", async () => {
   expect([...storage.entries.values()].join()).not.toMatch(/AB12CD34|owner@example/);
 });
 
+it("stays signed out after a sign-out on a full disk and a restart", async () => {
+  const phone = await launchWithProduct();
+  phone.storage.isFull = true;
+  phone.stores.account.update({ units: "nautical" });
+  await phone.stores.session.signOut();
+
+  const restartedPhone = await phone.restart();
+
+  expect(restartedPhone.stores.session.getState().status).toBe("signedOut");
+  expect(listSerials(restartedPhone)).toEqual([]);
+});
+
 it("sends a write that was pending at sign-out after the next sign-in", async () => {
   const phone = await launchWithProduct();
   phone.system.setOnline(false);
