@@ -30,7 +30,13 @@ export function Shortcuts({ hasCharts = false, onOpen }: ShortcutsProps): ReactE
           style={[styles.shortcut, { backgroundColor: colors.card }]}
         >
           <Icon name={icon} />
-          <AppText variant="tag" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="tag"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
             {t(`dashboard.shortcuts.${route}`)}
           </AppText>
         </Touchable>
@@ -41,6 +47,7 @@ export function Shortcuts({ hasCharts = false, onOpen }: ShortcutsProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  label: { fontSize: 12 },
   shortcut: {
     flexGrow: 1,
     flexBasis: MIN_SHORTCUT_WIDTH,

@@ -64,7 +64,7 @@ export function LevelCard({ label, ratio, tone, value, unit, size = "main" }: Le
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.mainCard, overflow: "hidden" },
   fill: { transformOrigin: "left", borderBottomWidth: 7 },
-  content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.margin, paddingBottom: SPACE.card },
+  content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.card, paddingBottom: SPACE.gap },
   // The label can contain a unit such as kWh, whose case matters.
   label: { textTransform: "none" },
 });

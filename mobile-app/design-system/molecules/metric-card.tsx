@@ -28,7 +28,9 @@ export function MetricCard({
   return (
     <Surface accessible aria-label={spokenText} style={[styles.card, isDimmed && styles.dimmed]}>
       <View onLayout={onLayout} style={styles.labels}>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={1.6}>
+          {label}
+        </AppText>
         {tag && (
           <AppText variant="label" color={colors.foreground}>
             {tag}
@@ -47,7 +49,7 @@ export function MetricCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: "space-between", gap: SPACE.xs },
+  card: { flexGrow: 1, justifyContent: "space-between", gap: 2 },
   dimmed: { opacity: 0.85 },
   labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACE.s },
 });
