@@ -152,7 +152,7 @@ export const STATES: ScreenshotState[] = [
   ),
   createState("map-options", planLiveTrip, (app) => app.press("Map options")),
   createState("map-restaurant", (app) => openPoi(app, "restaurant", /Netzboden|Mostschiff/)),
-  createState("map-dealer", (app) => openPoi(app, "dealer", /Authorised dealer/)),
+  createState("map-dealer", (app) => openPoi(app, "dealer", /Bootswerft Sylvester/)),
   createState(
     "map-first-waypoint",
     (app) => app.connect(),
