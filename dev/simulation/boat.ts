@@ -2,11 +2,10 @@ import { findOutboardModel, type ModelTableRow, type OutboardModel } from "@leew
 import { interpolateRow } from "@/domain/catalog/model-table";
 import { normalizeAngleDeg } from "@/domain/geo/geodesy";
 import type { Position } from "@/domain/geo/position";
-import { KMH_PER_KNOT } from "@/domain/units/conversions";
+import { KMH_PER_KNOT, SECONDS_PER_HOUR } from "@/domain/units/conversions";
 import { CALM, type Conditions, getGroundSpeedKmh } from "./physics";
 import { locateOnRoute, ROUTE_LENGTH_KM } from "./route";
 
-const SECONDS_PER_HOUR = 3_600;
 const WATER_TEMP_C = 18;
 const FULL_POWER_TEMP_RISE_C = 62;
 const THERMAL_TIME_CONSTANT_S = 240;

@@ -3,10 +3,8 @@ import type { ReactElement } from "react";
 import { useFormatter } from "@/components/common/formatter-context";
 import { Columns, MetricCard } from "@/design-system";
 import { getConsumptionKWhPerKm, getOutingDurationMs } from "@/domain/outing/logbook-figures";
-import { MS_PER_HOUR } from "@/domain/units/conversions";
+import { MS_PER_HOUR, SECONDS_PER_HOUR } from "@/domain/units/conversions";
 import { t } from "@/i18n";
-
-const SECONDS_PER_HOUR = 3_600;
 
 export function OutingFigures({ outing }: { outing: Outing }): ReactElement {
   const formatter = useFormatter();

@@ -1,12 +1,12 @@
 import type { ModelTableRow } from "@leeway/contract/catalog";
 import { MAX_OUTING_ALARM_COUNT, type OutingAlarm, outingAlarmSchema } from "@leeway/contract/outings";
+import { SECONDS_PER_HOUR } from "@/domain/units/conversions";
 import { interpolateRow } from "../catalog/model-table";
 import type { SteadyRun } from "../return/track-graph";
 import type { Readings } from "../telemetry/readings";
 import type { ActiveOuting } from "./active-outing";
 import { isCruising, type PoweredFrame, updateCruise } from "./cruise";
 
-const SECONDS_PER_HOUR = 3_600;
 /** Frames further apart than this are not integrated; the battery's own count bridges the gap. */
 const MAX_FRAME_INTERVAL_S = 10;
 

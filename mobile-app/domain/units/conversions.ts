@@ -4,3 +4,4 @@ export const KMH_PER_KNOT = KM_PER_NAUTICAL_MILE;
 export const KMH_PER_METER_PER_SECOND = 3.6;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
+export const SECONDS_PER_HOUR = 3_600;
