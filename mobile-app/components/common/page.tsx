@@ -1,7 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { AppText, RoundButton, ScreenLayout, type ScreenLayoutProps } from "@/design-system";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import {
+  AppText,
+  MIN_TOUCH_SIZE,
+  RoundButton,
+  ScreenLayout,
+  type ScreenLayoutProps,
+  SPACE,
+} from "@/design-system";
 import { t } from "@/i18n";
 
 interface PageProps extends Omit<ScreenLayoutProps, "header" | "hasBottomInset"> {
@@ -9,6 +16,9 @@ interface PageProps extends Omit<ScreenLayoutProps, "header" | "hasBottomInset">
   /** Controls at the end of the header row. */
   actions?: ReactNode;
 }
+
+/** In points: an upper estimate of the mean character width of the "heading" variant. */
+const HEADING_CHARACTER_WIDTH = 15;
 
 /** The frame of one of the five tabs. */
 export function TabPage({ title, actions, ...layout }: PageProps): ReactElement {
@@ -26,10 +36,14 @@ export function TabPage({ title, actions, ...layout }: PageProps): ReactElement 
 /** The frame of a screen above the tabs, with its back button. */
 export function StackPage({ title, actions, ...layout }: PageProps): ReactElement {
   const navigation = useNavigation();
+  const buttonCount = actions ? 2 : 1;
+  const titleWidth =
+    useWindowDimensions().width - 2 * SPACE.margin - buttonCount * (MIN_TOUCH_SIZE + SPACE.gap);
+  const isLongTitle = title.length * HEADING_CHARACTER_WIDTH > titleWidth;
   const header = (
     <>
       <RoundButton icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
-      <AppText variant="heading" numberOfLines={2} style={styles.title}>
+      <AppText variant="heading" numberOfLines={3} style={[styles.title, isLongTitle && styles.longTitle]}>
         {title}
       </AppText>
       {actions}
@@ -38,4 +52,8 @@ export function StackPage({ title, actions, ...layout }: PageProps): ReactElemen
   return <ScreenLayout header={header} {...layout} />;
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  // Two lines of it fit beside the buttons.
+  longTitle: { fontSize: 19, lineHeight: 22 },
+});
