@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ActionButton } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
 import { type GlyphName, Icon } from "@/design-system/atoms/icon";
@@ -7,7 +7,7 @@ import { getSurfaceColor } from "@/design-system/atoms/surface";
 import { Touchable } from "@/design-system/atoms/touchable";
 import { useColors } from "@/design-system/theme/theme-context";
 import type { Tone } from "@/design-system/theme/themes";
-import { FONTS, RADIUS, SPACE } from "@/design-system/tokens";
+import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/design-system/tokens";
 
 export interface NoticeProps {
   tone: Tone | "critical";
@@ -19,18 +19,42 @@ export interface NoticeProps {
   /** Makes the whole notice a button. Use either this or `action`. */
   onPress?(): void;
   action?: { label: string; onPress(): void };
+  /** Trims the padding where height is scarce. */
+  isCompact?: boolean;
+}
+
+const ICON_SIZE = 26;
+
+/** Approximate mean character widths, in points. */
+const TITLE_CHARACTER_WIDTH = 8.5;
+const DETAIL_CHARACTER_WIDTH = 7;
+
+/** The width that holds `title` on one line and `detail` on two. */
+function estimateTextWidth(title: string, detail = ""): number {
+  return Math.max(title.length * TITLE_CHARACTER_WIDTH, (detail.length * DETAIL_CHARACTER_WIDTH) / 2);
 }
 
 /** A banner that shows its severity as icon, words and colour together. */
-export function Notice({ tone, icon, title, detail, badge, onPress, action }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  icon,
+  title,
+  detail,
+  badge,
+  onPress,
+  action,
+  isCompact = false,
+}: NoticeProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const isCritical = tone === "critical";
   const backgroundColor = isCritical ? colors.critical : getSurfaceColor(colors, tone);
   const titleColor = isCritical ? colors.criticalForeground : colors.foreground;
+  const noticeStyle = [styles.notice, isCompact && styles.compact, { backgroundColor }];
 
   const content = (
     <>
-      <Icon name={icon} size={26} color={isCritical ? titleColor : colors[tone].accent} />
+      <Icon name={icon} size={ICON_SIZE} color={isCritical ? titleColor : colors[tone].accent} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText variant="rowTitle" color={titleColor} style={styles.title}>
@@ -53,16 +77,21 @@ export function Notice({ tone, icon, title, detail, badge, onPress, action }: No
 
   if (onPress) {
     return (
-      <Touchable onPress={() => onPress()} style={[styles.notice, { backgroundColor }]}>
+      <Touchable onPress={() => onPress()} style={noticeStyle}>
         {content}
         <Icon name="chevron-right" color={titleColor} />
       </Touchable>
     );
   }
+  if (!action) return <View style={noticeStyle}>{content}</View>;
+
+  const flexBasis = ICON_SIZE + SPACE.m + fontScale * estimateTextWidth(title, detail);
   return (
-    <View style={[styles.notice, styles.wrapping, { backgroundColor }]}>
-      {content}
-      {action && <ActionButton isCompact {...action} />}
+    <View style={[noticeStyle, styles.wrapping]}>
+      <View style={[styles.message, { flexBasis }]}>{content}</View>
+      <View style={styles.action}>
+        <ActionButton isCompact {...action} />
+      </View>
     </View>
   );
 }
@@ -77,9 +106,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.gap,
     borderRadius: RADIUS.control,
   },
-  // The action moves below the text when it would leave the text less than its basis.
-  wrapping: { flexWrap: "wrap", alignContent: "center", justifyContent: "flex-end" },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 125 },
+  compact: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.xs },
+  // The action moves to a line of its own when it would leave the message less than its basis.
+  wrapping: { flexWrap: "wrap", rowGap: SPACE.gap },
+  // On a shared line the message takes the free space; alone, the action fills its line.
+  message: { flexGrow: 1_000, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACE.m },
+  action: { flexGrow: 1 },
+  texts: { flex: 1 },
   titleLine: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACE.s },
   title: { flexShrink: 1, fontFamily: FONTS.extraBold },
 });
