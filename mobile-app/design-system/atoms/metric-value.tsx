@@ -26,6 +26,10 @@ const MAX_FONT_SCALE = 1.3;
 const CHARACTER_WIDTH = 0.62;
 const PUNCTUATION_WIDTH = 0.3;
 
+/** Archivo's line above and below the baseline, relative to the font size. */
+const ASCENT = 0.878;
+const DESCENT = 0.21;
+
 function estimateWidth(text: string, fontSize: number): number {
   const punctuationCount = text.replace(/[^.:/ ]/g, "").length;
   return (
@@ -44,7 +48,10 @@ export function MetricValue({
   const colors = useColors();
   const fullSize = SIZES[size];
   const fullWidth = estimateWidth(value, fullSize.valueSize) + estimateWidth(` ${unit}`, fullSize.unitSize);
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE, maxWidth / fullWidth);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scale = Math.min(fontScale, maxWidth / fullWidth);
+  // Keeps the height and the baseline of text that has shrunk, so that values side by side align.
+  const lostSize = (fontScale - scale) * fullSize.valueSize;
   const valueSize = scale * fullSize.valueSize;
   return (
     <Text
@@ -54,6 +61,7 @@ export function MetricValue({
       style={[
         styles.value,
         { color: color ?? colors.foreground, fontSize: valueSize, letterSpacing: -0.03 * valueSize },
+        { marginTop: ASCENT * lostSize, marginBottom: DESCENT * lostSize },
       ]}
     >
       {value}
