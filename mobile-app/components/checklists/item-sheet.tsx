@@ -43,7 +43,9 @@ export function ItemSheet({
         value={draft.text}
         error={draft.error}
         hint={t("checklists.item.position", { position: index + 1, itemCount })}
+        lineCount={3}
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         onChangeText={(text) => setDraft({ text })}
         onSubmitEditing={saveDraft}
       />

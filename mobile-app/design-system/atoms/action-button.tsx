@@ -20,6 +20,9 @@ export interface ActionButtonProps {
   isBusy?: boolean;
 }
 
+/** In the dark themes a disabled button would otherwise be brighter than a secondary one. */
+const DISABLED_OPACITY = 0.6;
+
 function getButtonColors(
   colors: ThemeColors,
   variant: Variant | "disabled",
@@ -57,7 +60,11 @@ export function ActionButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, variant !== "plain" && { backgroundColor }]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        variant !== "plain" && { backgroundColor, opacity: isDisabled ? DISABLED_OPACITY : 1 },
+      ]}
     >
       {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
       <AppText variant={isCompact ? "tag" : "button"} color={color} style={styles.label}>

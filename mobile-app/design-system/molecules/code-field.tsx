@@ -76,7 +76,7 @@ const createStyles = (colors: ThemeColors) =>
       justifyContent: "center",
       borderRadius: RADIUS.tile,
       borderWidth: 2,
-      borderColor: colors.card,
+      borderColor: colors.divider,
       backgroundColor: colors.card,
     },
     active: { borderColor: colors.water.accent },

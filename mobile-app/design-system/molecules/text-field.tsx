@@ -6,9 +6,16 @@ import { useColors, useColorThemeName, useThemedStyles } from "@/design-system/t
 import type { ThemeColors } from "@/design-system/theme/themes";
 import { CONTROL_HEIGHT, FONTS, RADIUS, SPACE } from "@/design-system/tokens";
 
-interface TextFieldProps extends FieldMessageProps, Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
+interface TextFieldProps
+  extends FieldMessageProps,
+    Omit<TextInputProps, "style" | "multiline" | "onFocus" | "onBlur"> {
   label: string;
+  /** Above 1, the text wraps and the field has room for at least this many lines. */
+  lineCount?: number;
 }
+
+/** Approximate, in points. */
+const LINE_HEIGHT = 20;
 
 /** The `TextInput` props that make the placeholder, the cursor and the keyboard follow the theme. */
 export function useInputAppearance(): Pick<
@@ -24,7 +31,7 @@ export function useInputAppearance(): Pick<
   };
 }
 
-export function TextField({ label, hint, error, ...input }: TextFieldProps): ReactElement {
+export function TextField({ label, hint, error, lineCount = 1, ...input }: TextFieldProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const appearance = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
@@ -33,12 +40,16 @@ export function TextField({ label, hint, error, ...input }: TextFieldProps): Rea
       <SectionLabel>{label}</SectionLabel>
       <TextInput
         aria-label={label}
+        multiline={lineCount > 1}
         maxFontSizeMultiplier={2}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          input.multiline && styles.multiline,
+          lineCount > 1 && {
+            minHeight: CONTROL_HEIGHT + (lineCount - 1) * LINE_HEIGHT,
+            textAlignVertical: "top",
+          },
           isFocused && styles.focused,
           error ? styles.invalid : null,
         ]}
@@ -59,13 +70,12 @@ const createStyles = (colors: ThemeColors) =>
       paddingVertical: SPACE.m,
       borderRadius: RADIUS.control,
       borderWidth: 2,
-      borderColor: colors.card,
+      borderColor: colors.divider,
       backgroundColor: colors.card,
       color: colors.foreground,
       fontFamily: FONTS.medium,
       fontSize: 17,
     },
-    multiline: { minHeight: 160, textAlignVertical: "top" },
     focused: { borderColor: colors.water.accent },
     invalid: { borderColor: colors.danger.accent },
   });

@@ -58,7 +58,7 @@ export function ContactForm({ email, onSent }: { email: string; onSent(): void }
         />
       )}
       <TextField
-        multiline
+        lineCount={6}
         label={t("account.contact.messageLabel")}
         placeholder={t("account.contact.messagePlaceholder")}
         hint={t("account.contact.messageHint", { email })}
