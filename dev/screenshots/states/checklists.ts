@@ -1,3 +1,4 @@
+import { LIMITS } from "@leeway/contract/limits";
 import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 const TITLE = "Launching from the trailer";
@@ -8,6 +9,9 @@ const ITEM_TEXTS = [
   "Trailer lights unplugged",
   "Parking ticket paid",
 ];
+const LONG_TITLE = "Laying up for the winter at the Friedrichshafen sailing club";
+const LONG_ITEM_TEXT =
+  "Battery charged to about 60%, disconnected, carried indoors and stored on the dry shelf in the cellar, away from the boiler";
 const PRE_DEPARTURE_TICKS = ["Forecast checked", "Someone ashore", "A life jacket", "Horn, distress"];
 
 async function openChecklists(app: AppDriver): Promise<void> {
@@ -15,14 +19,14 @@ async function openChecklists(app: AppDriver): Promise<void> {
   await app.openTab("Checklists");
 }
 
-function createChecklist(app: AppDriver, texts: string[]): Promise<string> {
+function createChecklist(app: AppDriver, texts: string[], title = TITLE): Promise<string> {
   return app.page.evaluate(
     ({ title, texts }) =>
       preview.stores.checklists.create(
         title,
         texts.map((text, order) => ({ id: "", text, order })),
       ).id,
-    { title: TITLE, texts },
+    { title, texts },
   );
 }
 
@@ -93,6 +97,24 @@ async function typeNewItem(app: AppDriver): Promise<void> {
   await app.fill("New item", "Bow line");
 }
 
+/** Opens a list with the longest name and room for one more item. */
+async function openLongList(app: AppDriver, routeName: string): Promise<void> {
+  await openChecklists(app);
+  const texts = Array.from({ length: LIMITS.itemsPerChecklist - 1 }, (_, index) =>
+    index === 0 ? LONG_ITEM_TEXT : `Locker ${index} emptied`,
+  );
+  await app.navigate(routeName, { templateId: await createChecklist(app, texts, LONG_TITLE) });
+}
+
+async function addLastItem(app: AppDriver): Promise<void> {
+  await openLongList(app, "ChecklistEditor");
+  await app.waitForText(`Locker ${LIMITS.itemsPerChecklist - 2} emptied`);
+  await app.fill("New item", "Cover tied down");
+  await app.press("Add item");
+  // Lets the list scroll to the new item.
+  await app.page.waitForTimeout(2_000);
+}
+
 export const STATES: ScreenshotState[] = [
   createState("fresh", openChecklists),
   createState("in-use", fillHistory),
@@ -100,6 +122,7 @@ export const STATES: ScreenshotState[] = [
   createState("create", openChecklists, "New checklist"),
   createState("copy", startPreDeparture, "Copy and edit"),
   createState("run", startPreDeparture),
+  createState("run-long", (app) => openLongList(app, "ChecklistRun"), "Battery charged to"),
   createState("run-restart", startPreDeparture, "Start over"),
   createState("run-empty", (app) => openEditor(app, []), "Back", `${TITLE} 0 items`),
   {
@@ -118,6 +141,8 @@ export const STATES: ScreenshotState[] = [
   createState("editor-empty", (app) => openEditor(app, [])),
   createState("editor-error", openEditor, "Add item"),
   createState("editor-item", openEditor, "Outboard tilted up"),
+  createState("editor-long-item", (app) => openLongList(app, "ChecklistEditor"), "Battery charged to"),
+  createState("editor-long-end", addLastItem),
   createState("editor-discard", typeNewItem, "Back"),
   createState("editor-delete", openEditor, "Delete checklist"),
   createState("deleted", async (app) => {

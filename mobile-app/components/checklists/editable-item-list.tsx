@@ -1,4 +1,5 @@
 import type { ChecklistItem } from "@leeway/contract/checklists";
+import { LIMITS } from "@leeway/contract/limits";
 import { type ReactElement, useRef, useState } from "react";
 import { type FlatList, StyleSheet } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
@@ -8,6 +9,12 @@ import { BlankListIllustration } from "@/components/checklists/checklist-illustr
 import { EditableItemRow } from "@/components/checklists/editable-item-row";
 import { EmptyState, SPACE } from "@/design-system";
 import { t } from "@/i18n";
+
+/**
+ * In screen heights, and large enough to mount every row. Rows differ in height, so the list's content ends at
+ * its last measured row, and it could not scroll to an item that is added beyond a smaller window.
+ */
+const RENDER_WINDOW_SIZE = 2 * LIMITS.itemsPerChecklist + 1;
 
 interface EditableItemListProps {
   items: ChecklistItem[];
@@ -57,6 +64,7 @@ export function EditableItemList({ items, header, onEdit, onMove }: EditableItem
           message={t("checklists.editor.emptyMessage")}
         />
       }
+      windowSize={RENDER_WINDOW_SIZE}
       panGesture={panGesture}
       onReorder={moveDroppedItem}
       onContentSizeChange={scrollToAddedItem}

@@ -13,7 +13,7 @@ export const checklists = {
   create: {
     title: "New checklist",
     hint: "For trailering, guests or closing up",
-    placeholder: "Launching from the trailer",
+    placeholder: "For example, Winter storage",
     action: "Create",
   },
   copy: {

@@ -1,11 +1,12 @@
 import { isSameDay } from "date-fns/isSameDay";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { describeInstant } from "@/components/common/describe-instant";
 import { useFormatter } from "@/components/common/formatter-context";
 import { useNow } from "@/components/common/use-now";
 import { useStores } from "@/composition/app-context";
-import { Notice } from "@/design-system";
+import { Notice, SPACE } from "@/design-system";
 import { MS_PER_MINUTE } from "@/domain/units/conversions";
 import { t } from "@/i18n";
 
@@ -16,11 +17,15 @@ export function EarlierDayNotice({ templateId }: { templateId: string }): ReactE
   const startedAt = useStore(useStores().activeChecklistRuns, (runs) => runs.get(templateId)?.startedAt);
   if (!startedAt || isSameDay(startedAt, nowMs)) return null;
   return (
-    <Notice
-      tone="warning"
-      icon="schedule"
-      title={t("checklists.run.earlierDayTitle")}
-      detail={t("checklists.run.earlierDayDetail", { time: describeInstant(formatter, startedAt, nowMs) })}
-    />
+    <View style={styles.notice}>
+      <Notice
+        tone="warning"
+        icon="schedule"
+        title={t("checklists.run.earlierDayTitle")}
+        detail={t("checklists.run.earlierDayDetail", { time: describeInstant(formatter, startedAt, nowMs) })}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginTop: SPACE.s } });

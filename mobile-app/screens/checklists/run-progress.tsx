@@ -22,24 +22,26 @@ export function RunProgress({ template: { id, items }, onSave }: RunProgressProp
 
   return (
     <View style={styles.stack}>
-      <LevelCard
-        tone="energy"
-        size="large"
-        label={t("checklists.run.checked")}
-        value={String(checkedCount)}
-        unit={t("checklists.run.total", { itemCount: items.length })}
-        ratio={checkedCount / items.length}
-      />
-      {run && (
-        <View style={styles.restart}>
-          <RoundButton
-            icon="restart-alt"
-            variant="tonal"
-            label={t("checklists.run.restart")}
-            onPress={() => setIsConfirmingRestart(true)}
-          />
-        </View>
-      )}
+      <View style={styles.level}>
+        <LevelCard
+          tone="energy"
+          size="large"
+          label={t("checklists.run.checked")}
+          value={String(checkedCount)}
+          unit={t("checklists.run.total", { itemCount: items.length })}
+          ratio={checkedCount / items.length}
+        />
+        {run && (
+          <View style={styles.restart}>
+            <RoundButton
+              icon="restart-alt"
+              variant="tonal"
+              label={t("checklists.run.restart")}
+              onPress={() => setIsConfirmingRestart(true)}
+            />
+          </View>
+        )}
+      </View>
       {isFullyChecked(items, run) && <ActionButton label={t("checklists.run.save")} onPress={onSave} />}
       {isConfirmingRestart && (
         <ConfirmationSheet
@@ -56,5 +58,6 @@ export function RunProgress({ template: { id, items }, onSave }: RunProgressProp
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.gap, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.xs },
-  restart: { position: "absolute", top: SPACE.card, right: SPACE.margin + SPACE.card },
+  level: { justifyContent: "center" },
+  restart: { position: "absolute", right: SPACE.margin },
 });
