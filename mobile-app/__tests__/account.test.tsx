@@ -56,7 +56,7 @@ describe("Contact the manufacturer", () => {
 
     await press("Send message");
 
-    expect(screen.getByText("Not sent. Your draft is saved.")).toBeOnTheScreen();
+    expect(screen.getByText("Not sent. Draft saved.")).toBeOnTheScreen();
     expect(screen.getByDisplayValue(MESSAGE)).toBeOnTheScreen();
   });
 
@@ -76,7 +76,7 @@ describe("Contact the manufacturer", () => {
 
     await openFromProfile("Contact the manufacturer");
 
-    expect(screen.getByText("Sign in to write to us")).toBeOnTheScreen();
+    expect(screen.getByText("Sign in to send a message")).toBeOnTheScreen();
   });
 });
 
@@ -97,7 +97,7 @@ describe("Delete account", () => {
 
     await press("Delete my account");
 
-    expect(screen.getByText("Your account has been deleted.")).toBeOnTheScreen();
+    expect(screen.getByText("Account deleted")).toBeOnTheScreen();
     expect(screen.getByText("Continue as guest")).toBeOnTheScreen();
   });
 

@@ -123,7 +123,7 @@ export const STATES: ScreenshotState[] = [
     async prepare(app) {
       await confirmDeletion(app);
       await app.press("Delete my account");
-      await app.waitForText("has been deleted");
+      await app.waitForText("Account deleted");
     },
   },
 ];

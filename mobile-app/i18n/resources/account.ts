@@ -53,14 +53,14 @@ export const account = {
     messagePlaceholder: "How can we help?",
     messageHint: "Leeway Marine replies to {{email}}. Your draft stays on this phone until it is sent.",
     send: "Send message",
-    failed: "Not sent. Your draft is saved.",
+    failed: "Not sent. Draft saved.",
     sent: {
       title: "Message sent",
       message: "Leeway Marine has your message and will reply to {{email}}.",
       action: "Done",
     },
     guest: {
-      title: "Sign in to write to us",
+      title: "Sign in to send a message",
       message: "Leeway Marine replies to your account's e-mail address.",
     },
   },
@@ -79,6 +79,6 @@ export const account = {
     confirmationLabel: "Type “DELETE” to confirm",
     submit: "Delete my account",
     failed: "Deletion not confirmed",
-    done: { title: "Your account has been deleted.", detail: "You can create a new one at any time." },
+    done: { title: "Account deleted", detail: "You are welcome back any time." },
   },
 } as const;
