@@ -169,10 +169,16 @@ it("says that no place matches", async () => {
   expect(screen.getByText("No place called “A&B #1”")).toBeOnTheScreen();
 });
 
-it("asks for the location permission only on request", async () => {
+it("does not ask for the location permission on opening", async () => {
   const phone = await launchLakePhone("undetermined");
+
   await openWeather(phone);
+
   expect(phone.device.permissions.location.getRequestCount()).toBe(0);
+});
+
+it("loads the forecast once the user allows location", async () => {
+  await openWeather(await launchLakePhone("undetermined"));
 
   await press("Use my position");
   await advanceTimers(2_000);
@@ -180,13 +186,21 @@ it("asks for the location permission only on request", async () => {
   expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
 });
 
-it("runs no position watch and does not refetch as the boat moves", async () => {
-  const phone = await launchLakePhone();
-  await openWeather(phone);
+describe("as the boat moves", () => {
+  let phone: TestPhone;
 
-  await phone.device.emitPosition({ lat: 47.696, lon: 9.276 });
-  await advanceTimers(2_000);
+  beforeEach(async () => {
+    phone = await launchLakePhone();
+    await openWeather(phone);
+    await phone.device.emitPosition({ lat: 47.696, lon: 9.276 });
+    await advanceTimers(2_000);
+  });
 
-  expect(phone.device.getSubscriptionCounts().position).toBe(0);
-  expect(phone.server.requests.filter((request) => request === "GET /weather")).toHaveLength(1);
+  it("runs no position watch", () => {
+    expect(phone.device.getSubscriptionCounts().position).toBe(0);
+  });
+
+  it("does not refetch", () => {
+    expect(phone.server.requests.filter((request) => request === "GET /weather")).toHaveLength(1);
+  });
 });

@@ -74,6 +74,20 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "weather-long-name",
+    async prepare(app) {
+      await app.continueAsGuest();
+      const trip = await app.page.evaluate(() =>
+        preview.stores.trips.savePath("Three days round the Bodensee with the grandchildren, part 2", [
+          { lat: 47.676, lon: 9.318 },
+        ]),
+      );
+      await app.navigate("Weather", { tripId: trip.id });
+      await app.waitForText(/Last updated/);
+      await app.setOnline(false);
+    },
+  },
+  {
     name: "weather-summary",
     async prepare(app) {
       await shiftForecast(app, 6);

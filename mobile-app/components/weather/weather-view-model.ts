@@ -2,12 +2,13 @@ import type { Coordinate } from "@leeway/contract/fields";
 import type { ForecastStep, WeatherCondition } from "@leeway/contract/weather";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
+import { buildWindOutlook } from "@/components/weather/wind-outlook";
 import type { GlyphName, Tone } from "@/design-system";
 import { getCompassPoint } from "@/domain/compass/compass-point";
 import { KMH_PER_METER_PER_SECOND, MS_PER_HOUR } from "@/domain/units/conversions";
 import type { Formatter, Quantity } from "@/domain/units/formatter";
 import { type ForecastDay, isNightStep } from "@/domain/weather/forecast-days";
-import { findStrongWind, getHighestWindLevel, getWindLevel, type WindLevel } from "@/domain/weather/wind";
+import { getHighestWindLevel, getWindLevel, type WindLevel } from "@/domain/weather/wind";
 import { t } from "@/i18n";
 
 const WIND_NOTICE_PERIOD_MS = 24 * MS_PER_HOUR;
@@ -114,16 +115,13 @@ export function buildWindNotice(
   formatter: Formatter,
   nowMs: number,
 ): WindNotice | null {
-  const strongWind = findStrongWind(steps, nowMs, nowMs + WIND_NOTICE_PERIOD_MS);
-  if (!strongWind) return null;
-  const { level, startMs, peakKmh } = strongWind;
-  const startDay = isSameDay(startMs, nowMs) ? "today" : "tomorrow";
+  const outlook = buildWindOutlook(steps, formatter, nowMs, nowMs + WIND_NOTICE_PERIOD_MS);
+  if (!outlook) return null;
+  const { level, title, peakSpeed, earlierCaution } = outlook;
+  const advice = t(`weather.strongWind.${level}`, { speed: peakSpeed });
   return {
     ...WIND_APPEARANCE[level],
-    title: t(`weather.strongWind.${startMs <= nowMs ? "now" : startDay}`, {
-      level: t(`weather.levels.${level}`),
-      time: formatter.formatTime(startMs),
-    }),
-    detail: t(`weather.strongWind.${level}`, { speed: formatter.formatSpeed(peakKmh, 0).text }),
+    title,
+    detail: earlierCaution ? `${advice} ${earlierCaution}.` : advice,
   };
 }

@@ -19,6 +19,7 @@ export const weather = {
     now: "{{level}} now",
     today: "{{level}} from {{time}}",
     tomorrow: "{{level}} from {{time}} tomorrow",
+    later: "{{level}} from {{time}} on {{weekday}}",
     caution: "Up to {{speed}}. Expect waves and less range.",
     warning: "Up to {{speed}}. Small boats should stay ashore.",
   },
