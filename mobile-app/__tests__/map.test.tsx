@@ -132,6 +132,14 @@ describe("points of interest", () => {
     await openMapAt(await renderGuestApp(await phone.restart({ isOnline: false })));
 
     expect(screen.getByLabelText("Zum Netzboden, Restaurant")).toBeOnTheScreen();
+  });
+
+  it("says that the map may be incomplete offline", async () => {
+    const phone = await launchPhoneOnLake();
+    phone.system.setOnline(false);
+
+    await openMapAt(await renderGuestApp(phone));
+
     expect(screen.getByText("Offline: the map may be incomplete")).toBeOnTheScreen();
   });
 
@@ -142,6 +150,56 @@ describe("points of interest", () => {
     await openMapAt(phone);
 
     expect(screen.getByText("Places did not load")).toBeOnTheScreen();
+  });
+});
+
+describe("list of nearby places", () => {
+  const getRows = () => screen.getAllByRole("button", { name: /(Restaurant|ramp|dealer) · [\d.]+ km$/ });
+
+  it("starts with the place nearest to the map centre", async () => {
+    await openGuestMapInHagnau();
+
+    await press("Nearby places");
+
+    expect(getRows()[0]).toHaveTextContent(/Zum Netzboden/);
+  });
+
+  it("reaches places beyond the first page, which the map clusters", async () => {
+    await openLiveMap();
+    await press("Nearby places");
+
+    await press("Show more");
+
+    expect(getRows().length).toBeGreaterThan(20);
+  });
+
+  it("adds a place to the trip", async () => {
+    await openGuestMapInHagnau();
+    await press("Nearby places");
+
+    await press("Zum Netzboden");
+    await press("Add to trip");
+
+    expect(screen.getByLabelText(/^Waypoint 2, 0.2 km/)).toBeOnTheScreen();
+  });
+
+  it("returns from a place's details to the list", async () => {
+    await openGuestMapInHagnau();
+    await press("Nearby places");
+    await press("Zum Netzboden");
+
+    await press("Close");
+
+    expect(screen.getByText("Nearest to the map centre")).toBeOnTheScreen();
+  });
+
+  it("is empty while every layer is switched off", async () => {
+    const { stores } = await openGuestMapInHagnau();
+    act(() => stores.mapSettings.update({ layers: { restaurant: false, ramp: false, dealer: false } }));
+
+    await press("Nearby places");
+
+    expect(screen.getByText("No places to list")).toBeOnTheScreen();
   });
 });
 

@@ -122,7 +122,7 @@ it("warns of strong wind at the start", async () => {
 
   await planTrip(5);
 
-  expect(screen.getByText("Strong wind at the start")).toBeOnTheScreen();
+  expect(screen.getByText("Wind warning now")).toBeOnTheScreen();
 });
 
 describe("editing", () => {
@@ -147,6 +147,14 @@ describe("editing", () => {
     });
 
     expect(screen.getByLabelText("Distance, 5.1 km")).toBeOnTheScreen();
+  });
+
+  it("returns to a waypoint through an accessibility action", () => {
+    fireEvent(screen.getByLabelText(/^Waypoint 2,/), "accessibilityAction", {
+      nativeEvent: { actionName: "return" },
+    });
+
+    expect(screen.getByLabelText("Distance, 8.0 km")).toBeOnTheScreen();
   });
 
   it("reorders waypoints", async () => {

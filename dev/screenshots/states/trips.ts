@@ -1,4 +1,5 @@
 import type { Coordinate } from "@leeway/contract/fields";
+import { FORECAST_STEP_MS } from "@leeway/contract/weather";
 import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 const CROSSING = [
@@ -12,6 +13,13 @@ const LONG_TRACK = Array.from({ length: 500 }, (_, index) => ({
   lat: 47.68 - index * 0.0003 + 0.04 * Math.sin(index / 20),
   lon: 9.22 + index * 0.0008,
 }));
+const LONG_NAME = "Three days round the Bodensee with the grandchildren, part 2";
+const OCEAN_PASSAGE = [
+  { lat: 47.688, lon: 9.268 },
+  { lat: 38.7, lon: -9.4 },
+  { lat: 13.1, lon: -59.6 },
+  { lat: -22.9, lon: -43.2 },
+];
 const BAY = [
   { lat: 47.76, lon: 9.15 },
   { lat: 47.735, lon: 9.2 },
@@ -27,7 +35,7 @@ const GPX_FILE = `<gpx><rte><name>Across to Hagnau</name>${formatPoints("rtept",
 
 async function openMap(app: AppDriver): Promise<void> {
   await app.openTab("Map");
-  await app.waitForText("Do not use this map");
+  await app.waitForText("Do not navigate");
 }
 
 async function planTrip(app: AppDriver, path: Coordinate[]): Promise<void> {
@@ -88,6 +96,20 @@ async function openTripDetail(app: AppDriver, action?: string): Promise<void> {
   if (action) await app.press(action);
 }
 
+async function openLongTrip(app: AppDriver): Promise<void> {
+  await app.continueAsGuest();
+  await app.page.evaluate(({ name, path }) => preview.stores.trips.savePath(name, path), {
+    name: LONG_NAME,
+    path: OCEAN_PASSAGE,
+  });
+  await app.navigate("Trips");
+}
+
+async function openPlaceList(app: AppDriver): Promise<void> {
+  await app.press("Plan a trip");
+  await app.press("Nearby places");
+}
+
 async function openImport(app: AppDriver): Promise<void> {
   await app.continueAsGuest();
   await app.navigate("ImportGpx");
@@ -128,8 +150,15 @@ async function planGuestTrip(app: AppDriver): Promise<void> {
 
 async function forecastStrongWind(app: AppDriver): Promise<void> {
   await app.page.route("**/weather?*", (route) => {
-    const step = { ts: new Date().toISOString(), tempC: 16, windMs: 9, windDeg: 240, gustMs: 13 };
-    const json = [{ ...step, description: "Showers", condition: "rain" }];
+    const json = [8, 13].map((gustMs, index) => ({
+      ts: new Date(Date.now() + index * FORECAST_STEP_MS).toISOString(),
+      tempC: 16,
+      windMs: 7,
+      windDeg: 240,
+      gustMs,
+      description: "Showers",
+      condition: "rain",
+    }));
     return route.fulfill({ json, headers: { "access-control-allow-origin": "*" } });
   });
 }
@@ -151,6 +180,19 @@ export const STATES: ScreenshotState[] = [
     (app) => app.waitForText("Places did not load"),
   ),
   createState("map-options", planLiveTrip, (app) => app.press("Map options")),
+  createState(
+    "map-search",
+    (app) => openGuestMap(app, "granted"),
+    (app) => app.press("Find a place"),
+  ),
+  createState("map-place-list", (app) => openGuestMap(app, "granted"), openPlaceList),
+  createState(
+    "map-place-list-empty",
+    (app) => app.backend.repositories.pois.importBatches([], "replace").then(() => {}),
+    (app) => app.backend.repositories.dealers.importBatches([], "replace").then(() => {}),
+    (app) => openGuestMap(app, "granted"),
+    openPlaceList,
+  ),
   createState("map-restaurant", (app) => openPoi(app, "restaurant", /Netzboden|Mostschiff/)),
   createState("map-dealer", (app) => openPoi(app, "dealer", /Bootswerft Sylvester/)),
   createState(
@@ -181,6 +223,14 @@ export const STATES: ScreenshotState[] = [
   ),
   createState("map-save", planLiveTrip, (app) => app.press("Save trip")),
   createState("map-saved-trip", (app) => openTripDetail(app, "Open on the map")),
+  createState(
+    "map-long-name",
+    openLongTrip,
+    (app) => app.press(LONG_NAME),
+    (app) => app.press("Open on the map"),
+  ),
+  createState("trips-long-name", openLongTrip),
+  createState("trips-long-name-detail", openLongTrip, (app) => app.press(LONG_NAME)),
   createState(
     "trips-empty",
     (app) => app.continueAsGuest(),

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
-import { RADIUS, useColors } from "@/design-system";
+import { useOutlineColor } from "@/components/map/use-outline-color";
+import { RADIUS } from "@/design-system";
 
-/** Sets a control off from the map, whose land has nearly the card colour in the dark themes. */
+/** Sets a control off from the map. */
 export function ControlOutline({
   style,
   children,
@@ -10,8 +11,6 @@ export function ControlOutline({
   style?: ViewStyle;
   children: ReactNode;
 }): ReactElement {
-  const { divider } = useColors();
-  return (
-    <View style={[{ borderRadius: RADIUS.round, boxShadow: `0 0 0 1px ${divider}` }, style]}>{children}</View>
-  );
+  const boxShadow = `0 0 0 1px ${useOutlineColor()}`;
+  return <View style={[{ borderRadius: RADIUS.round, boxShadow }, style]}>{children}</View>;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useOutlineColor } from "@/components/map/use-outline-color";
 import {
   AppText,
   type GlyphName,
@@ -20,10 +21,9 @@ interface MapBannerProps {
 /** One line over the map, which lets touches through. */
 export function MapBanner({ icon, label, tone = "neutral" }: MapBannerProps): ReactElement {
   const colors = useColors();
+  const borderColor = useOutlineColor();
   return (
-    <View
-      style={[styles.banner, { backgroundColor: getSurfaceColor(colors, tone), borderColor: colors.divider }]}
-    >
+    <View style={[styles.banner, { backgroundColor: getSurfaceColor(colors, tone), borderColor }]}>
       <Icon name={icon} size={16} color={colors[tone].accent} />
       <AppText variant="tag" maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}

@@ -1,35 +1,34 @@
 import type { BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, type ThemeColors, useThemedStyles } from "@/design-system";
+import { useOutlineColor } from "@/components/map/use-outline-color";
+import { RADIUS, useColors } from "@/design-system";
 
 // The library's own background and handle are screen-reader sliders that cannot be adjusted.
 
 export const PANEL_HANDLE_HEIGHT = 14;
 
 export function PanelBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  const styles = useThemedStyles(createStyles);
-  return <View style={[style, styles.background]} />;
+  const { card } = useColors();
+  const boxShadow = `0 -1.5px 0 ${useOutlineColor()}, 0 -6px 20px #0000001F`;
+  return <View style={[style, styles.background, { backgroundColor: card, boxShadow }]} />;
 }
 
 export function PanelHandle(): ReactElement {
-  const styles = useThemedStyles(createStyles);
+  const backgroundColor = useOutlineColor();
   return (
     <View style={styles.handle}>
-      <View style={styles.indicator} />
+      <View style={[styles.indicator, { backgroundColor }]} />
     </View>
   );
 }
 
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    background: {
-      borderTopLeftRadius: RADIUS.mainCard,
-      borderTopRightRadius: RADIUS.mainCard,
-      backgroundColor: colors.card,
-      boxShadow: `0 -1px 0 ${colors.divider}, 0 -6px 20px #0000001F`,
-      pointerEvents: "none",
-    },
-    handle: { height: PANEL_HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
-    indicator: { width: 40, height: 5, borderRadius: RADIUS.round, backgroundColor: colors.divider },
-  });
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: RADIUS.mainCard,
+    borderTopRightRadius: RADIUS.mainCard,
+    pointerEvents: "none",
+  },
+  handle: { height: PANEL_HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
+  indicator: { width: 40, height: 5, borderRadius: RADIUS.round },
+});

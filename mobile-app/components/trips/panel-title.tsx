@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { AppText, Icon, Pill, SPACE, Touchable, useColors } from "@/design-system";
 import { t } from "@/i18n";
 
@@ -17,6 +18,7 @@ interface PanelTitleProps extends PanelToggle {
 /** Also opens and closes the panel, for those who cannot drag it. */
 export function PanelTitle({ title, isWithinRange, isExpanded, onToggle }: PanelTitleProps): ReactElement {
   const colors = useColors();
+  const { isNarrow } = useWindowSizeClass();
   return (
     <Touchable
       aria-expanded={isExpanded}
@@ -24,14 +26,12 @@ export function PanelTitle({ title, isWithinRange, isExpanded, onToggle }: Panel
       onPress={onToggle}
       style={styles.row}
     >
-      <AppText variant="subheading" numberOfLines={1} style={styles.title}>
+      <AppText variant="subheading" numberOfLines={2} style={[styles.title, isNarrow && styles.narrowTitle]}>
         {title}
       </AppText>
-      <View style={styles.spacer}>
-        {isWithinRange === undefined && (
-          <Icon name={isExpanded ? "expand-more" : "expand-less"} color={colors.foregroundTertiary} />
-        )}
-      </View>
+      {isWithinRange === undefined && (
+        <Icon name={isExpanded ? "expand-more" : "expand-less"} color={colors.foregroundTertiary} />
+      )}
       {isWithinRange === true && (
         <Pill tone="energy" icon="check-circle" label={t("trips.panel.withinRange")} />
       )}
@@ -42,6 +42,7 @@ export function PanelTitle({ title, isWithinRange, isExpanded, onToggle }: Panel
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  title: { flexShrink: 1 },
-  spacer: { flexGrow: 1 },
+  title: { flex: 1 },
+  // Lets "500 waypoints" share a line with the verdict.
+  narrowTitle: { fontSize: 18, lineHeight: 22 },
 });

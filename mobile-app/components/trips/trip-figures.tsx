@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
+import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { AppText, Columns, MetricValue } from "@/design-system";
 import { t } from "@/i18n";
 
-/** Beyond either limit, three figures of the medium size do not fit side by side. */
-const MEDIUM_SIZE_LIMITS = { minWindowWidth: 360, maxCharacterCount: 4 };
+/** Three longer values of the medium size do not fit side by side. */
+const MAX_MEDIUM_CHARACTER_COUNT = 4;
 
 interface TripFiguresProps {
   distanceKm: number;
@@ -20,10 +21,9 @@ export function TripFigures({ distanceKm, energyKWh, durationH }: TripFiguresPro
     { label: t("trips.energy"), ...formatter.formatEnergy(energyKWh) },
     { label: t("trips.time"), ...formatter.formatDuration(durationH) },
   ];
-  const { width } = useWindowDimensions();
+  const { isNarrow } = useWindowSizeClass();
   const fitsMediumSize =
-    width >= MEDIUM_SIZE_LIMITS.minWindowWidth &&
-    figures.every(({ value }) => value.length <= MEDIUM_SIZE_LIMITS.maxCharacterCount);
+    !isNarrow && figures.every(({ value }) => value.length <= MAX_MEDIUM_CHARACTER_COUNT);
   return (
     <Columns>
       {figures.map(({ label, value, unit, text }) => (

@@ -29,6 +29,8 @@ interface WaypointRowProps {
   onReorder(toIndex: number): void;
   /** What a screen-reader user does in place of dragging the marker. */
   onNudge(bearingDeg: number): void;
+  /** What a screen-reader user does in place of tapping the marker. */
+  onReturn(): void;
   onDelete(): void;
 }
 
@@ -39,6 +41,7 @@ export function WaypointRow({
   onPress,
   onReorder,
   onNudge,
+  onReturn,
   onDelete,
 }: WaypointRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -54,6 +57,7 @@ export function WaypointRow({
   const actions = [
     ...(index > 0 ? [{ name: "moveUp", ...moveUp }] : []),
     ...(isLast ? [] : [{ name: "moveDown", ...moveDown }]),
+    ...(isLast ? [] : [{ name: "return", label: t("trips.waypoint.returnHere"), onPress: onReturn }]),
     ...NUDGES.map(({ name, bearingDeg }) => ({
       name,
       label: t(`trips.waypoint.nudge.${name}`),

@@ -1,6 +1,6 @@
 export const map = {
   unavailable: "This build of Leeway has no map. Everything else still works.",
-  disclaimer: "Do not use this map as your only means of navigation",
+  disclaimer: "Do not navigate by this map alone",
   findPlace: "Find a place",
   ownPosition: "Your position",
   centerOnPosition: "Show my position",
@@ -31,6 +31,13 @@ export const map = {
     dealer: "Dealers",
     credit: "Places © OpenStreetMap contributors",
     dealerList: "Find a dealer",
+  },
+  list: {
+    title: "Nearby places",
+    order: "Nearest to the map centre",
+    more: "Show more",
+    empty: "No places to list",
+    emptyHint: "Move the map or zoom in, and check what Map options shows.",
   },
   poi: {
     restaurant: "Restaurant",

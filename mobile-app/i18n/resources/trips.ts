@@ -32,7 +32,8 @@ export const trips = {
     fitsAtSpeed: "Fits at {{speed}}",
     useSpeed: "Tap to plan at this speed",
     fitsAtNoSpeed: "Too far at any speed",
-    fitsAtNoSpeedDetail: "Shorten it or plan a charging stop.",
+    fitsAtNoSpeedDetail: "Shorten it or stop to charge",
+    wind: "Up to {{speed}} at waypoint 1",
     save: "Save trip",
     nameTitle: "Name your trip",
     saveChanges: "Save changes",
@@ -43,12 +44,6 @@ export const trips = {
     discard: "Discard plan",
     waypoints: "Waypoints",
     limitReached: "A trip can have up to {{limit}} waypoints.",
-  },
-  wind: {
-    caution: "Fresh wind at the start",
-    warning: "Strong wind at the start",
-    detail: "Up to {{speed}} from {{time}}",
-    detailNow: "Up to {{speed}} in the coming hours",
   },
   settings: {
     title: "Boat and battery",

@@ -43,6 +43,10 @@ export function ViewMarker({ coordinate, appearanceKey, ...markerProps }: ViewMa
 
 type MarkerLayerProps = Pick<MapViewProps, "markers" | "theme" | "onMarkerPress" | "onMarkerDragEnd">;
 
+/**
+ * react-native-maps 1.29 sets the accessibility props on a wrapper view that is not part of the map, so screen
+ * readers do not get them. A screen must also offer each marker's action in a list.
+ */
 export const MarkerLayer = memo(function MarkerLayer({
   markers,
   theme,

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { MapBanner } from "@/components/map/map-banner";
+import { PoiFailureNotice } from "@/components/map/poi-failure-notice";
 import { useStores } from "@/composition/app-context";
-import { Notice } from "@/design-system";
 import { t } from "@/i18n";
 import type { PoiEntries } from "@/screens/map/use-poi-entries";
 
@@ -12,14 +12,7 @@ export function MapNotices({ pois }: { pois: PoiEntries }): ReactElement {
     <>
       <MapBanner icon="info" label={t("map.disclaimer")} />
       {!isOnline && <MapBanner icon="cloud-off" tone="warning" label={t("map.offline")} />}
-      {isOnline && pois.hasFailed && (
-        <Notice
-          tone="warning"
-          icon="error-outline"
-          title={t("map.poisFailed")}
-          action={{ label: t("common.retry"), onPress: pois.retry }}
-        />
-      )}
+      {isOnline && pois.hasFailed && <PoiFailureNotice onRetry={pois.retry} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { Sheet } from "@/components/common/sheet";
 import { MapToolbar } from "@/components/map/map-toolbar";
 import { useStores } from "@/composition/app-context";
 import { SPACE } from "@/design-system";
@@ -14,7 +15,8 @@ import { LocateButton } from "@/screens/map/locate-button";
 import { MapCanvas } from "@/screens/map/map-canvas";
 import { MapNotices } from "@/screens/map/map-notices";
 import { MapOptionsSheet } from "@/screens/map/map-options-sheet";
-import { PoiSheet } from "@/screens/map/poi-sheet";
+import { PoiDetails } from "@/screens/map/poi-details";
+import { PoiListSheet } from "@/screens/map/poi-list-sheet";
 import { TripActionBar } from "@/screens/map/trip-action-bar";
 import { TripPanel } from "@/screens/map/trip-panel";
 import { useMapCamera } from "@/screens/map/use-map-camera";
@@ -28,10 +30,10 @@ const TOP_CONTROLS_HEIGHT = 90;
 /** The collapsed panel of a trip without notices. The map keeps this much free, so that it stays still as a plan begins. */
 const USUAL_PANEL_HEIGHT = 242;
 /** Of the window's height. A taller summary shows in full once the panel is expanded. */
-const MAX_COLLAPSED_RATIO = 0.55;
+const MAX_COLLAPSED_RATIO = 0.6;
 
 type OpenSheet =
-  { kind: "search" | "options" } | { kind: "poi"; poi: Poi } | { kind: "waypoint"; key: string };
+  { kind: "search" | "options" | "poiList" } | { kind: "poi"; poi: Poi } | { kind: "waypoint"; key: string };
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
@@ -45,6 +47,7 @@ export function MapScreen(): ReactElement {
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const pois = usePoiEntries(region);
+  const center = region && getBoundsCenter(region.bounds);
   const closeSheet = (): void => setSheet(null);
 
   const bottomInset = hasLeg ? actionBarHeight : 0;
@@ -78,7 +81,8 @@ export function MapScreen(): ReactElement {
         topInset={topInset}
         bottomInset={bottomInset}
         onSummaryLayout={setSummaryHeight}
-        onAddAtCenter={() => region && appendWaypoint(getBoundsCenter(region.bounds))}
+        onAddAtCenter={() => center && appendWaypoint(center)}
+        onListPois={() => setSheet({ kind: "poiList" })}
         onShowWaypoint={(center) => camera.moveCamera({ kind: "center", center })}
       />
       {hasLeg && <TripActionBar onHeightChange={setActionBarHeight} />}
@@ -89,7 +93,14 @@ export function MapScreen(): ReactElement {
         />
       )}
       {sheet?.kind === "options" && <MapOptionsSheet onClose={closeSheet} />}
-      {sheet?.kind === "poi" && <PoiSheet poi={sheet.poi} onClose={closeSheet} />}
+      {sheet?.kind === "poi" && (
+        <Sheet title={sheet.poi.name} onClose={closeSheet}>
+          <PoiDetails poi={sheet.poi} onLeave={closeSheet} />
+        </Sheet>
+      )}
+      {sheet?.kind === "poiList" && center && (
+        <PoiListSheet pois={pois} center={center} onClose={closeSheet} />
+      )}
       {sheet?.kind === "waypoint" && <WaypointSheet waypointKey={sheet.key} onClose={closeSheet} />}
     </View>
   );

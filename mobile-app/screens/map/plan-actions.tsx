@@ -17,7 +17,14 @@ function PlanAction(props: ActionButtonProps): ReactElement {
   );
 }
 
-export function PlanActions({ onAddAtCenter }: { onAddAtCenter(): void }): ReactElement {
+interface PlanActionsProps {
+  /** Until the plan has a leg, its prompt offers the first actions. */
+  hasLeg: boolean;
+  onAddAtCenter(): void;
+  onListPois(): void;
+}
+
+export function PlanActions({ hasLeg, onAddAtCenter, onListPois }: PlanActionsProps): ReactElement {
   const { planner } = useStores();
   const { appendWayBack } = usePlanEditor();
   const isOneWay = useStore(planner, ({ plan }) => isOneWayPlan(plan));
@@ -25,11 +32,14 @@ export function PlanActions({ onAddAtCenter }: { onAddAtCenter(): void }): React
   const [isDiscarding, setIsDiscarding] = useState(false);
   return (
     <View style={styles.actions}>
-      <PlanAction label={t("trips.panel.addAtCenter")} icon="add-location-alt" onPress={onAddAtCenter} />
+      <PlanAction label={t("map.list.title")} icon="format-list-bulleted" onPress={onListPois} />
+      {hasLeg && (
+        <PlanAction label={t("trips.panel.addAtCenter")} icon="add-location-alt" onPress={onAddAtCenter} />
+      )}
       {isOneWay && (
         <PlanAction label={t("trips.panel.addWayBack")} icon="u-turn-left" onPress={appendWayBack} />
       )}
-      {canDiscard && (
+      {hasLeg && canDiscard && (
         <PlanAction label={t("trips.panel.discard")} icon="close" onPress={() => setIsDiscarding(true)} />
       )}
       {isDiscarding && (

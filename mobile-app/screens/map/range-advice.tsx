@@ -25,6 +25,7 @@ export function RangeAdvice({
   if (speedKmh === null)
     return (
       <Notice
+        isCompact
         tone="danger"
         icon="battery-alert"
         title={t("trips.panel.fitsAtNoSpeed")}
@@ -33,6 +34,7 @@ export function RangeAdvice({
     );
   return (
     <Notice
+      isCompact
       tone="water"
       icon="speed"
       title={t("trips.panel.fitsAtSpeed", { speed: formatter.formatSpeed(speedKmh).text })}

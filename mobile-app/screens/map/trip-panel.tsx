@@ -23,6 +23,7 @@ interface TripPanelProps {
   /** Reports the height from the top of the panel to the end of its summary. */
   onSummaryLayout(height: number): void;
   onAddAtCenter(): void;
+  onListPois(): void;
   onShowWaypoint(coordinate: Coordinate): void;
 }
 
@@ -32,6 +33,7 @@ export function TripPanel({
   bottomInset,
   onSummaryLayout,
   onAddAtCenter,
+  onListPois,
   onShowWaypoint,
 }: TripPanelProps): ReactElement {
   const { planner } = useStores();
@@ -81,14 +83,12 @@ export function TripPanel({
         <PlanningSettings />
         <AppText variant="secondary">{t("trips.settings.disclaimer")}</AppText>
       </View>
-      {hasLeg && (
-        <View style={[styles.section, styles.details]}>
-          <AppText variant="label" role="heading">
-            {t("trips.panel.waypoints")}
-          </AppText>
-          <PlanActions onAddAtCenter={onAddAtCenter} />
-        </View>
-      )}
+      <View style={[styles.section, styles.details]}>
+        <AppText variant="label" role="heading">
+          {t("trips.panel.waypoints")}
+        </AppText>
+        <PlanActions hasLeg={hasLeg} onAddAtCenter={onAddAtCenter} onListPois={onListPois} />
+      </View>
     </>
   );
 

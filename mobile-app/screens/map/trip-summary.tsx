@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { EnergyBar } from "@/components/trips/energy-bar";
 import { PanelTitle, type PanelToggle } from "@/components/trips/panel-title";
 import { TripFigures } from "@/components/trips/trip-figures";
@@ -23,20 +24,23 @@ export function TripSummary(toggle: PanelToggle): ReactElement {
   const { energyKWh, durationH } = estimateTrip(distanceKm, inputs.table, inputs.speedKmh);
   const isFeasible = isWithinRange(energyKWh, inputs.battery.remainingKWh);
   const [start] = waypoints;
+  // The verdict and the advice then say what the bar would, and the map needs the room.
+  const hidesEnergyBar = useWindowSizeClass().isShort && !isFeasible;
 
   return (
-    <>
-      <View>
-        <PanelTitle
-          title={tripName ?? t("trips.waypointCount", { count: waypoints.length })}
-          isWithinRange={isFeasible}
-          {...toggle}
-        />
-        <TripFigures distanceKm={distanceKm} energyKWh={energyKWh} durationH={durationH} />
-      </View>
-      <EnergyBar energyKWh={energyKWh} battery={inputs.battery} />
+    <View style={styles.summary}>
+      <PanelTitle
+        title={tripName ?? t("trips.waypointCount", { count: waypoints.length })}
+        isWithinRange={isFeasible}
+        {...toggle}
+      />
+      {/* The warning comes first, so that it stays in view when large text overflows the collapsed panel. */}
       {start && <WindNotice start={start} durationH={durationH} />}
+      <TripFigures distanceKm={distanceKm} energyKWh={energyKWh} durationH={durationH} />
+      {!hidesEnergyBar && <EnergyBar energyKWh={energyKWh} battery={inputs.battery} />}
       {!isFeasible && <RangeAdvice distanceKm={distanceKm} inputs={inputs} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: 6 } });

@@ -12,7 +12,10 @@ import { listCachedPois } from "@/stores/trips/poi-store";
 const MIN_POI_ZOOM = 7;
 
 export interface PoiEntries {
+  /** Not clustered, and including those around the region. */
+  items: Poi[];
   entries: ClusterEntry<Poi>[];
+  isFetching: boolean;
   hasFailed: boolean;
   retry(): void;
 }
@@ -23,18 +26,17 @@ export function usePoiEntries(region: MapRegion | null): PoiEntries {
   const layers = useStore(mapSettings, (settings) => settings.layers);
   const savedAreas = useStore(pois);
   const isEnabled = region !== null && region.zoom >= MIN_POI_ZOOM && Object.values(layers).includes(true);
-  const { data, isError, refetch } = useQuery({
+  const { data, isError, isFetching, refetch } = useQuery({
     ...pois.createQuery(region?.bounds ?? WORLD_BOUNDS),
     enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
-  const index = useMemo(
+  const items = useMemo(
     () =>
-      createClusterIndex(
-        (data ?? listCachedPois(savedAreas, queryClient)).filter(({ kind }) => layers[kind]),
-      ),
-    [data, savedAreas, queryClient, layers],
+      isEnabled ? (data ?? listCachedPois(savedAreas, queryClient)).filter(({ kind }) => layers[kind]) : [],
+    [isEnabled, data, savedAreas, queryClient, layers],
   );
-  const entries = useMemo(() => (isEnabled ? index.getEntries(region) : []), [isEnabled, index, region]);
-  return { entries, hasFailed: isEnabled && isError, retry: () => void refetch() };
+  const index = useMemo(() => createClusterIndex(items), [items]);
+  const entries = useMemo(() => (region ? index.getEntries(region) : []), [index, region]);
+  return { items, entries, isFetching, hasFailed: isEnabled && isError, retry: () => void refetch() };
 }

@@ -4,6 +4,7 @@ import { useStores } from "@/composition/app-context";
 import { getDestination } from "@/domain/geo/geodesy";
 import { getLeg } from "@/domain/trips/legs";
 import { deleteWaypoint, moveWaypoint, type PlanWaypoint, reorderWaypoint } from "@/domain/trips/trip-plan";
+import { usePlanEditor } from "@/screens/map/use-plan-editor";
 
 const NUDGE_DISTANCE_KM = 0.1;
 
@@ -24,6 +25,7 @@ export const WaypointListItem = memo(function WaypointListItem({
   onPress,
 }: WaypointListItemProps): ReactElement {
   const { planner } = useStores();
+  const { appendWaypoint } = usePlanEditor();
   return (
     <WaypointRow
       index={index}
@@ -36,6 +38,7 @@ export const WaypointListItem = memo(function WaypointListItem({
           moveWaypoint(plan, waypoint.key, getDestination(waypoint, NUDGE_DISTANCE_KM, bearingDeg)),
         )
       }
+      onReturn={() => appendWaypoint(waypoint)}
       onDelete={() => planner.editPlan((plan) => deleteWaypoint(plan, waypoint.key))}
     />
   );

@@ -4,11 +4,12 @@ import { type ReactElement, useCallback } from "react";
 import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
 import { useNow } from "@/components/common/use-now";
+import { WIND_APPEARANCE } from "@/components/weather/weather-view-model";
+import { buildWindOutlook } from "@/components/weather/wind-outlook";
 import { useStores } from "@/composition/app-context";
 import { Notice } from "@/design-system";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/domain/units/conversions";
 import { findForecastNear } from "@/domain/weather/forecast";
-import { findStrongWind } from "@/domain/weather/wind";
 import { t } from "@/i18n";
 
 /** A plan has no departure time, so the check covers a departure within this many hours. */
@@ -34,20 +35,16 @@ export function WindNotice({
     }, [forecasts, lat, lon, isOnline]),
   );
 
-  const wind =
-    forecast && findStrongWind(forecast.steps, nowMs, nowMs + (DEPARTURE_WINDOW_H + durationH) * MS_PER_HOUR);
-  if (!wind) return null;
-  const speed = formatter.formatSpeed(wind.peakKmh, 0).text;
+  const endMs = nowMs + (DEPARTURE_WINDOW_H + durationH) * MS_PER_HOUR;
+  const outlook = forecast && buildWindOutlook(forecast.steps, formatter, nowMs, endMs);
+  if (!outlook) return null;
+  const { level, title, peakSpeed, earlierCaution } = outlook;
   return (
     <Notice
-      tone={wind.level === "warning" ? "danger" : "warning"}
-      icon="air"
-      title={t(`trips.wind.${wind.level}`)}
-      detail={
-        wind.startMs <= nowMs
-          ? t("trips.wind.detailNow", { speed })
-          : t("trips.wind.detail", { speed, time: formatter.formatTime(wind.startMs) })
-      }
+      isCompact
+      {...WIND_APPEARANCE[level]}
+      title={title}
+      detail={[t("trips.panel.wind", { speed: peakSpeed }), earlierCaution].filter(Boolean).join("\n")}
     />
   );
 }

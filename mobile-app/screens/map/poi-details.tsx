@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
-import { Sheet } from "@/components/common/sheet";
 import { POI_APPEARANCE } from "@/components/map/poi-appearance";
 import { useStores } from "@/composition/app-context";
 import { useLinkOpener } from "@/composition/use-link-opener";
@@ -13,7 +12,8 @@ import { t } from "@/i18n";
 import { DealerDetailsRow } from "@/screens/map/dealer-details-row";
 import { usePlanEditor } from "@/screens/map/use-plan-editor";
 
-export function PoiSheet({ poi, onClose }: { poi: Poi; onClose(): void }): ReactElement {
+/** The content of a sheet. `onLeave` closes it. */
+export function PoiDetails({ poi, onLeave }: { poi: Poi; onLeave(): void }): ReactElement {
   const formatter = useFormatter();
   const openLink = useLinkOpener();
   const { appendWaypoint } = usePlanEditor();
@@ -21,15 +21,15 @@ export function PoiSheet({ poi, onClose }: { poi: Poi; onClose(): void }): React
     useStores().location,
     ({ position }) => position && formatter.formatDistance(getDistanceKm(position, poi)).text,
   );
-  const { kind, name, address, cuisine, openingHours, hasFee, phone, website } = poi;
+  const { kind, address, cuisine, openingHours, hasFee, phone, website } = poi;
 
   function addToTrip(): void {
     appendWaypoint(poi);
-    onClose();
+    onLeave();
   }
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <>
       <View style={styles.pills}>
         <Pill {...POI_APPEARANCE[kind]} label={t(`map.poi.${kind}`)} />
         {distance && <Pill icon="near-me" isRaised label={t("map.poi.distance", { distance })} />}
@@ -58,7 +58,7 @@ export function PoiSheet({ poi, onClose }: { poi: Poi; onClose(): void }): React
             onPress={() => openLink((links) => links.openUrl(website))}
           />
         ) : null}
-        {kind === "dealer" && <DealerDetailsRow poi={poi} onLeave={onClose} />}
+        {kind === "dealer" && <DealerDetailsRow poi={poi} onLeave={onLeave} />}
       </ListGroup>
       <ActionButton label={t("map.poi.addToTrip")} icon="add-location-alt" onPress={addToTrip} />
       {kind !== "dealer" && (
@@ -66,7 +66,7 @@ export function PoiSheet({ poi, onClose }: { poi: Poi; onClose(): void }): React
           {t("map.poi.credit")}
         </AppText>
       )}
-    </Sheet>
+    </>
   );
 }
 
