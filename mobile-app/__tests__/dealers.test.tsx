@@ -64,7 +64,13 @@ it("lists dealers nearest first", async () => {
 
 it("offers a choice between places of the same name while location is denied", async () => {
   await searchPlaceWithoutLocation("LINDAU");
+
   expect(screen.getByText("Zurich, Switzerland")).toBeOnTheScreen();
+  expect(screen.getByText("Bavaria, Germany")).toBeOnTheScreen();
+});
+
+it("lists the dealers nearest to the chosen place", async () => {
+  await searchPlaceWithoutLocation("LINDAU");
 
   await press("Bavaria, Germany");
   await advanceTimers(10);

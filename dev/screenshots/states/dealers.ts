@@ -3,6 +3,16 @@ import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 const DEALER_NAME = "Seewind Bootstechnik";
 
+const DISTANT_DEALER = {
+  id: "distant",
+  name: "Whangaparāoa Peninsula Electric Outboard Sales, Service and Winter Storage",
+  lat: -36.62,
+  lon: 174.79,
+  phone: "+64 9 555 0100 extension 2041",
+  email: "service.department@whangaparaoa-electric-outboards.example",
+  address: "Unit 14, Gulf Harbour Marina, 1299 Laurie Southwick Parkway, Whangaparāoa 0930, New Zealand",
+};
+
 async function openDealers(app: AppDriver): Promise<void> {
   await app.continueAsGuest();
   await app.navigate("Dealers");
@@ -19,6 +29,13 @@ async function openProfile(app: AppDriver): Promise<void> {
   await app.press("Back");
   await app.press("Back");
   await app.openTab("Profile");
+  await app.page.getByText("Find another dealer").scrollIntoViewIfNeeded();
+}
+
+async function openDistantDealers(app: AppDriver): Promise<void> {
+  await app.backend.repositories.dealers.importBatches([[DISTANT_DEALER]], "replace");
+  await openDealers(app);
+  await app.waitForText(DISTANT_DEALER.name);
 }
 
 export const STATES: ScreenshotState[] = [
@@ -44,6 +61,14 @@ export const STATES: ScreenshotState[] = [
       await searchPlace(app, "Friedrichshafen");
       await app.press(/^Friedrichshafen/);
       await app.press("Buchhorn E-Marine");
+    },
+  },
+  { name: "dealers-long-name", prepare: openDistantDealers },
+  {
+    name: "dealers-long-name-detail",
+    async prepare(app) {
+      await openDistantDealers(app);
+      await app.press(/Winter Storage.* km$/);
     },
   },
   { name: "dealers-profile", prepare: openProfile },

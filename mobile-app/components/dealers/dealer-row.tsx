@@ -1,6 +1,7 @@
 import type { NearbyDealer } from "@leeway/contract/dealers";
 import type { ReactElement } from "react";
 import { useFormatter } from "@/components/common/formatter-context";
+import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { AppText, ListRow } from "@/design-system";
 import { t } from "@/i18n";
 
@@ -12,11 +13,13 @@ interface DealerRowProps {
 
 export function DealerRow({ dealer, isPreferred, onPress }: DealerRowProps): ReactElement {
   const { formatDistance } = useFormatter();
+  const { isNarrow } = useWindowSizeClass();
+  const icon = isPreferred ? "star" : "storefront";
   return (
     <ListRow
       title={dealer.name}
-      subtitle={[isPreferred && t("dealers.preferred"), dealer.address].filter(Boolean).join(" · ")}
-      icon={isPreferred ? "star" : "storefront"}
+      subtitle={[isPreferred && t("dealers.preferredDealer"), dealer.address].filter(Boolean).join("\n")}
+      icon={isNarrow ? undefined : icon}
       tone={isPreferred ? "energy" : "water"}
       trailing={
         <AppText variant="tag" maxFontSizeMultiplier={1.4}>

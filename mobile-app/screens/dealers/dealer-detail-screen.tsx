@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
 import { StackPage } from "@/components/common/page";
+import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { useStores } from "@/composition/app-context";
 import {
   ActionButton,
@@ -41,6 +42,7 @@ type DealerDetailScreenProps = StaticScreenProps<{
 export function DealerDetailScreen({ route }: DealerDetailScreenProps): ReactElement {
   const { dealer, distanceKm, originName } = route.params;
   const colors = useColors();
+  const { isShort } = useWindowSizeClass();
   const { account } = useStores();
   const preferredDealer = useStore(account, (settings) => settings.preferredDealer);
   const isPreferred = preferredDealer?.id === dealer.id;
@@ -61,19 +63,19 @@ export function DealerDetailScreen({ route }: DealerDetailScreenProps): ReactEle
   return (
     <StackPage title={t("dealers.detailTitle")} footer={footer}>
       <View style={[styles.card, { backgroundColor: colors.card }]}>
-        <View style={styles.map}>
+        <View style={isShort ? styles.shortMap : styles.map}>
           <SingleDealerMap dealer={dealer} />
         </View>
         <View style={styles.summary}>
-          <AppText variant="heading">{dealer.name}</AppText>
+          <AppText variant={isShort ? "subheading" : "heading"}>{dealer.name}</AppText>
           {dealer.address !== "" && (
-            <AppText selectable color={colors.foregroundSecondary}>
+            <AppText selectable variant={isShort ? "secondary" : "body"} color={colors.foregroundSecondary}>
               {dealer.address}
             </AppText>
           )}
           <View style={styles.pills}>
             {isPreferred ? (
-              <Pill tone="energy" icon="star" label={t("dealers.preferredDealer")} />
+              <Pill tone="energy" icon="star" label={t("dealers.preferred")} />
             ) : (
               <Pill icon="verified" label={t("dealers.authorised")} />
             )}
@@ -91,7 +93,8 @@ export function DealerDetailScreen({ route }: DealerDetailScreenProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.mainCard, overflow: "hidden" },
-  map: { aspectRatio: 2 },
-  summary: { gap: SPACE.xs, padding: SPACE.l },
+  map: { aspectRatio: 1.7 },
+  shortMap: { height: 96 },
+  summary: { gap: SPACE.xs, padding: SPACE.margin },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, marginTop: SPACE.s },
 });

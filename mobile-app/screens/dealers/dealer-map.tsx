@@ -41,7 +41,8 @@ export function NearbyDealerMap<T extends Dealer>({
 }: NearbyDealerMapProps<T>): ReactElement {
   const { MapView } = useServices();
   const { foreground } = useColors();
-  const markers = useDealerMarkers(dealers);
+  // The selected marker is drawn on top, so the origin does not cover the nearest dealer.
+  const markers = useDealerMarkers(dealers).map((marker, index) => ({ ...marker, isSelected: index === 0 }));
   const camera = useMemo<CameraRequest>(
     () => ({
       kind: "bounds",

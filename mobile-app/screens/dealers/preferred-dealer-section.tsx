@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 import { Sheet } from "@/components/common/sheet";
+import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { useStores } from "@/composition/app-context";
 import { ActionButton, ListGroup, ListRow, SectionLabel } from "@/design-system";
 import { t } from "@/i18n";
@@ -11,6 +12,7 @@ import { DealerContactList } from "@/screens/dealers/dealer-contact-list";
 /** Shows the saved copy, so it needs no connection. */
 export function PreferredDealerRow({ dealer }: { dealer: Dealer }): ReactElement {
   const navigation = useNavigation();
+  const { isNarrow } = useWindowSizeClass();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
   return (
@@ -18,7 +20,7 @@ export function PreferredDealerRow({ dealer }: { dealer: Dealer }): ReactElement
       <ListRow
         title={dealer.name}
         subtitle={dealer.address}
-        icon="star"
+        icon={isNarrow ? undefined : "star"}
         tone="energy"
         onPress={() => navigation.navigate("DealerDetail", { dealer })}
         control={
@@ -41,6 +43,7 @@ export function PreferredDealerRow({ dealer }: { dealer: Dealer }): ReactElement
 
 export function PreferredDealerSection(): ReactElement {
   const navigation = useNavigation();
+  const { isNarrow } = useWindowSizeClass();
   const dealer = useStore(useStores().account, (settings) => settings.preferredDealer);
   return (
     <>
@@ -50,7 +53,7 @@ export function PreferredDealerSection(): ReactElement {
         <ListRow
           title={t(dealer ? "dealers.findAnother" : "dealers.find")}
           subtitle={dealer ? undefined : t("dealers.findHint")}
-          icon="storefront"
+          icon={dealer && isNarrow ? undefined : "storefront"}
           tone="water"
           onPress={() => navigation.navigate("Dealers")}
         />
