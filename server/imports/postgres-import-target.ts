@@ -1,9 +1,8 @@
 import { getTableColumns, getTableName, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../database/connection";
+import type { Transaction } from "../database/transaction";
 import type { ImportTarget } from "./import-target";
-
-type Transaction = Pick<Database, "execute">;
 
 /** A table that an import writes. */
 interface TableMapping<T> {

@@ -1,5 +1,7 @@
 import { and, eq, lt } from "drizzle-orm";
+import { lockUser } from "../account/lock-user";
 import type { Database } from "../database/connection";
+import { runTransaction } from "../database/transaction";
 import type { PasskeyRepository } from "./repository";
 import { passkeyChallenges, passkeys } from "./tables";
 
@@ -11,10 +13,14 @@ export function createPostgresPasskeyRepository(database: Database): PasskeyRepo
       const [passkey] = await database.select().from(passkeys).where(eq(passkeys.credentialId, credentialId));
       return passkey;
     },
-    async insert(passkey) {
-      const { rowCount } = await database.insert(passkeys).values(passkey).onConflictDoNothing();
-      return rowCount === 1;
-    },
+    insert: (passkey, maxCount) =>
+      runTransaction(database, async (transaction) => {
+        await lockUser(transaction, passkey.userId);
+        if ((await transaction.$count(passkeys, eq(passkeys.userId, passkey.userId))) >= maxCount)
+          return false;
+        const { rowCount } = await transaction.insert(passkeys).values(passkey).onConflictDoNothing();
+        return rowCount === 1;
+      }),
     async recordUse(id, use) {
       await database.update(passkeys).set(use).where(eq(passkeys.id, id));
     },

@@ -86,7 +86,6 @@ export async function finishRegistration(
   const credential = await verifyAttestation(config, attestation, challenge);
   if (!credential)
     throw new ApiError(400, "passkey_rejected", "The passkey could not be verified. Try again.");
-  checkPasskeyCount(await passkeys.list(userId));
 
   const passkey = {
     id: randomUUID(),
@@ -98,6 +97,7 @@ export async function finishRegistration(
     createdAt: new Date().toISOString(),
     lastUsedAt: null,
   };
-  if (await passkeys.insert(passkey)) return passkey;
+  if (await passkeys.insert(passkey, MAX_PASSKEY_COUNT)) return passkey;
+  checkPasskeyCount(await passkeys.list(userId));
   throw new ApiError(409, "duplicate_passkey", "This passkey is already added.");
 }

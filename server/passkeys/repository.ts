@@ -20,8 +20,8 @@ export interface PasskeyRepository {
   /** Oldest first. */
   list(userId: string): Promise<StoredPasskey[]>;
   findByCredentialId(credentialId: string): Promise<StoredPasskey | undefined>;
-  /** Resolves to false if any user has registered the credential. */
-  insert(passkey: StoredPasskey): Promise<boolean>;
+  /** Resolves to false if any user has registered the credential, or if this user has `maxCount` passkeys. */
+  insert(passkey: StoredPasskey, maxCount: number): Promise<boolean>;
   recordUse(id: string, use: Pick<StoredPasskey, "signatureCount" | "lastUsedAt">): Promise<void>;
   /** Resolves to false unless the user has this id. */
   delete(userId: string, id: string): Promise<boolean>;

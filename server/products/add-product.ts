@@ -15,15 +15,14 @@ export async function addProduct(
   userId: string,
   { id = randomUUID(), model, serial }: NewProduct,
 ): Promise<StoredProduct> {
-  const otherProducts = (await products.list(userId)).filter((product) => product.id !== id);
-  if (otherProducts.length >= LIMITS.products)
-    throw new ApiError(409, "limit_reached", PRODUCT_LIMIT_MESSAGE);
-
   const product = { ...buildProduct({ id, model, serial }), userId, isDeleted: false, fieldUpdatedAt: {} };
-  if (await products.insert(product)) return product;
+  if (await products.insert(product, LIMITS.products)) return product;
 
   const existingProduct = await products.find(id);
-  if (!existingProduct) throw new ApiError(409, "duplicate_serial", DUPLICATE_SERIAL_MESSAGE);
-  if (existingProduct.userId !== userId) throw createNotFoundError();
-  return existingProduct;
+  if (existingProduct?.userId === userId) return existingProduct;
+  if (existingProduct) throw createNotFoundError();
+  const isFull = (await products.list(userId)).length >= LIMITS.products;
+  throw isFull
+    ? new ApiError(409, "limit_reached", PRODUCT_LIMIT_MESSAGE)
+    : new ApiError(409, "duplicate_serial", DUPLICATE_SERIAL_MESSAGE);
 }

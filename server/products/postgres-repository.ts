@@ -1,25 +1,30 @@
-import { and, eq, not } from "drizzle-orm";
+import { and, eq, not, type SQL } from "drizzle-orm";
+import { lockUser } from "../account/lock-user";
 import type { Database } from "../database/connection";
 import { runTransaction } from "../database/transaction";
 import type { ProductRepository } from "./repository";
 import { products } from "./tables";
 
+function buildListCondition(userId: string): SQL | undefined {
+  return and(eq(products.userId, userId), not(products.isDeleted));
+}
+
 export function createPostgresProductRepository(database: Database): ProductRepository {
   return {
     list: (userId) =>
-      database
-        .select()
-        .from(products)
-        .where(and(eq(products.userId, userId), not(products.isDeleted)))
-        .orderBy(products.addedAt),
+      database.select().from(products).where(buildListCondition(userId)).orderBy(products.addedAt),
     async find(id) {
       const [product] = await database.select().from(products).where(eq(products.id, id));
       return product;
     },
-    async insert(product) {
-      const { rowCount } = await database.insert(products).values(product).onConflictDoNothing();
-      return rowCount === 1;
-    },
+    insert: (product, maxCount) =>
+      runTransaction(database, async (transaction) => {
+        await lockUser(transaction, product.userId);
+        if ((await transaction.$count(products, buildListCondition(product.userId))) >= maxCount)
+          return false;
+        const { rowCount } = await transaction.insert(products).values(product).onConflictDoNothing();
+        return rowCount === 1;
+      }),
     update: (userId, id, change) =>
       runTransaction(database, async (transaction) => {
         const condition = and(eq(products.id, id), eq(products.userId, userId));

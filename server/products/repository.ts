@@ -8,8 +8,8 @@ export interface ProductRepository {
   /** The products that are not deleted, oldest first. */
   list(userId: string): Promise<StoredProduct[]>;
   find(id: string): Promise<StoredProduct | undefined>;
-  /** Resolves to false if the id exists, or if the user has a product with the same serial. */
-  insert(product: StoredProduct): Promise<boolean>;
+  /** Resolves to false if the id exists, or if the user has `maxCount` products or one with the same serial. */
+  insert(product: StoredProduct, maxCount: number): Promise<boolean>;
   /** Reads, changes and writes atomically. Resolves to undefined unless the user has this id. */
   update(
     userId: string,

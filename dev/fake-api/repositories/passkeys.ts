@@ -9,11 +9,15 @@ export function createMemoryPasskeyRepository(userTable: UserTable): PasskeyRepo
     return [...passkeys.values()].find((passkey) => passkey.credentialId === credentialId);
   }
 
+  function listPasskeys(userId: string): StoredPasskey[] {
+    return [...passkeys.values()].filter((passkey) => passkey.userId === userId);
+  }
+
   return {
-    list: async (userId) => [...passkeys.values()].filter((passkey) => passkey.userId === userId),
+    list: async (userId) => listPasskeys(userId),
     findByCredentialId: async (credentialId) => findPasskey(credentialId),
-    async insert(passkey) {
-      if (findPasskey(passkey.credentialId)) return false;
+    async insert(passkey, maxCount) {
+      if (findPasskey(passkey.credentialId) || listPasskeys(passkey.userId).length >= maxCount) return false;
       passkeys.set(passkey.id, passkey);
       return true;
     },

@@ -11,9 +11,10 @@ export function createMemoryProductRepository(userTable: UserTable): ProductRepo
   return {
     list: async (userId) => listProducts(userId),
     find: async (id) => products.get(id),
-    async insert(product) {
-      const hasSerial = listProducts(product.userId).some(({ serial }) => serial === product.serial);
-      if (hasSerial || products.has(product.id)) return false;
+    async insert(product, maxCount) {
+      const ownProducts = listProducts(product.userId);
+      const hasSerial = ownProducts.some(({ serial }) => serial === product.serial);
+      if (hasSerial || products.has(product.id) || ownProducts.length >= maxCount) return false;
       products.set(product.id, product);
       return true;
     },

@@ -86,6 +86,18 @@ describeApi("passkey registration", (api) => {
 
     expect(body.message).toBe("You can keep up to 20 passkeys. Remove one first.");
   });
+
+  it("holds the limit against concurrent registrations", async () => {
+    const credentials = [];
+    while (credentials.length < MAX_PASSKEY_COUNT + 5)
+      credentials.push(await answerRegistrationChallenge(owner, createSoftwareAuthenticator()));
+
+    await Promise.all(
+      credentials.map((credential) => owner.request("POST", "/auth/passkeys", { credential })),
+    );
+
+    expect((await owner.request("GET", "/auth/passkeys")).body).toHaveLength(MAX_PASSKEY_COUNT);
+  });
 });
 
 describeApi(

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { LIMITS } from "@leeway/contract/limits";
 import { expect, it } from "vitest";
 import { describeApi } from "../../../dev/testing/test-api";
 
@@ -69,5 +70,18 @@ describeApi("products", (api) => {
     const { body } = await (await api.signIn()).request("POST", "/products", { ...OUTBOARD, serial: "AB1" });
 
     expect(body.message).toBe("A serial number has 8 to 12 letters and digits.");
+  });
+
+  it("holds the limit against concurrent requests, and names it", async () => {
+    const owner = await api.signIn();
+    const serials = Array.from({ length: LIMITS.products + 5 }, (_, index) => `SERIAL${1000 + index}`);
+
+    const responses = await Promise.all(
+      serials.map((serial) => owner.request("POST", "/products", { model: "Leeway 6", serial })),
+    );
+
+    expect(responses.filter(({ status }) => status !== 201).map(({ body }) => body.message)).toEqual(
+      Array(5).fill("You can keep up to 100 products. Delete one first."),
+    );
   });
 });
