@@ -1,7 +1,6 @@
 import * as z from "zod";
 
 const contentTypeSchema = z.enum(["tutorial", "manualSection"]);
-export type ContentType = z.infer<typeof contentTypeSchema>;
 
 /** Ids and image names become file names on the phone, so neither can hold a path separator. */
 const contentIdSchema = z.string().regex(/^[a-z0-9-]+$/);
@@ -50,4 +49,9 @@ export function createHeadingAnchor(text: string): string {
 export function parseArticleLink(url: string): ArticleLink | undefined {
   const [, articleId, anchor] = /^article:([a-z0-9-]+)(?:#([a-z0-9-]+))?$/.exec(url) ?? [];
   return articleId ? { articleId, anchor } : undefined;
+}
+
+/** Whether `url` has a scheme that the app hands to another app. */
+export function isExternalLink(url: string): boolean {
+  return /^(?:https?:\/\/|mailto:|tel:)/i.test(url);
 }

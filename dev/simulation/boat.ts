@@ -2,6 +2,7 @@ import { findOutboardModel, type ModelTableRow, type OutboardModel } from "@leew
 import { interpolateRow } from "@/domain/catalog/model-table";
 import { normalizeAngleDeg } from "@/domain/geo/geodesy";
 import type { Position } from "@/domain/geo/position";
+import { roundTo } from "@/domain/statistics";
 import { KMH_PER_KNOT, SECONDS_PER_HOUR } from "@/domain/units/conversions";
 import { CALM, type Conditions, getGroundSpeedKmh } from "./physics";
 import { locateOnRoute, ROUTE_LENGTH_KM } from "./route";
@@ -61,8 +62,7 @@ const INITIAL_SETTINGS: BoatSettings = {
 };
 const INITIAL_MOTOR = { tempC: WATER_TEMP_C, engineHours: 112.6 };
 
-const clamp = (value: number, max: number): number => Math.min(max, Math.max(0, value));
-const roundTo = (value: number, digitCount: number): number => Number(value.toFixed(digitCount));
+const clampValue = (value: number, max: number): number => Math.min(max, Math.max(0, value));
 
 /** `hull` is the boat's true speed against power in still water. */
 export function createSimulatedBoat(hull: readonly ModelTableRow[] = SIMULATED_MODEL.table): SimulatedBoat {
@@ -80,24 +80,27 @@ export function createSimulatedBoat(hull: readonly ModelTableRow[] = SIMULATED_M
 
   function moveAlongRoute(distanceKm: number): void {
     const nextKm = settings.routeDistanceKm + (settings.direction === "outbound" ? distanceKm : -distanceKm);
-    settings.routeDistanceKm = clamp(nextKm, ROUTE_LENGTH_KM);
+    settings.routeDistanceKm = clampValue(nextKm, ROUTE_LENGTH_KM);
     if (nextKm > ROUTE_LENGTH_KM) settings.direction = "inbound";
     if (nextKm < 0) settings = { ...settings, direction: "outbound", throttlePct: 0 };
   }
 
-  function integrate(durationS: number): void {
+  function integrateMotion(durationS: number): void {
     const { powerKW, speedKmh } = getMotion();
     const durationH = durationS / SECONDS_PER_HOUR;
     const steadyTempC = WATER_TEMP_C + FULL_POWER_TEMP_RISE_C * Math.sqrt(powerKW / nominalKW);
     motor.tempC += ((steadyTempC - motor.tempC) * durationS) / THERMAL_TIME_CONSTANT_S;
     if (powerKW > 0) motor.engineHours += durationH;
-    settings.batteryPct = clamp(settings.batteryPct - (100 * powerKW * durationH) / batteryCapacityKWh, 100);
+    settings.batteryPct = clampValue(
+      settings.batteryPct - (100 * powerKW * durationH) / batteryCapacityKWh,
+      100,
+    );
     moveAlongRoute(speedKmh * durationH);
   }
 
   return {
     step(durationS) {
-      for (let remainingS = durationS; remainingS > 0; remainingS--) integrate(Math.min(1, remainingS));
+      for (let remainingS = durationS; remainingS > 0; remainingS--) integrateMotion(Math.min(1, remainingS));
     },
     readFrame() {
       const { powerKW, speedKmh } = getMotion();
@@ -116,10 +119,10 @@ export function createSimulatedBoat(hull: readonly ModelTableRow[] = SIMULATED_M
       return { lat, lon, speedKmh, courseDeg, accuracyM: 5, timestampMs: Date.now() };
     },
     setThrottle(throttlePct) {
-      settings.throttlePct = clamp(throttlePct, 100);
+      settings.throttlePct = clampValue(throttlePct, 100);
     },
     setBatteryPct(batteryPct) {
-      settings.batteryPct = clamp(batteryPct, 100);
+      settings.batteryPct = clampValue(batteryPct, 100);
     },
     turnAround() {
       settings.direction = settings.direction === "outbound" ? "inbound" : "outbound";

@@ -35,7 +35,7 @@ function simulateRoundTrip(
   );
   const playback = createPlayback(buildSimulatedContext({ productId, createId: () => id }));
   let timeMs = new Date(seasonEndMs - plan.ageDays * 24 * MS_PER_HOUR).setHours(DEPARTURE_HOUR);
-  const advance = (alarmCodes: readonly string[]): void => {
+  const playNextSample = (alarmCodes: readonly string[]): void => {
     playback.playSample(readBoat(boat, timeMs, alarmCodes));
     boat.step(SAMPLE_INTERVAL_S);
     timeMs += SAMPLE_INTERVAL_S * 1000;
@@ -43,10 +43,11 @@ function simulateRoundTrip(
   boat.setBatteryPct(100);
   boat.setConditions({ current: { speedKn: plan.currentKn, towardDeg: OUTBOUND_COURSE_DEG } });
   boat.setThrottle(plan.outPct);
-  while (boat.getSettings().routeDistanceKm < plan.turnKm) advance([]);
+  while (boat.getSettings().routeDistanceKm < plan.turnKm) playNextSample([]);
   boat.turnAround();
   boat.setThrottle(plan.backPct);
-  while (boat.readFrame().kw > 0) advance(boat.getSettings().routeDistanceKm < 1 ? plan.alarmCodes : []);
+  while (boat.readFrame().kw > 0)
+    playNextSample(boat.getSettings().routeDistanceKm < 1 ? plan.alarmCodes : []);
   return playback.endOuting();
 }
 

@@ -1,5 +1,6 @@
 import type { Outing } from "@leeway/contract/outings";
 import type { Position } from "@/domain/geo/position";
+import { createRepeatFilter } from "@/domain/module/repeat-filter";
 import type { OutingContext } from "@/domain/outing/active-outing";
 import { updateRecorder } from "@/domain/outing/recorder";
 import {
@@ -38,6 +39,7 @@ export function createPlayback(
   let recorder = initialRecorder;
   let nowMs = 0;
   const events: RecorderEvent[] = [];
+  const isNewSample = createRepeatFilter();
 
   function sendInput(input: RecorderInput): void {
     const update = updateRecorder(recorder, input, context, nowMs);
@@ -50,10 +52,9 @@ export function createPlayback(
       nowMs = timeMs;
       if (position) sendInput({ kind: "positions", positions: [position] });
       const sample = parseSample(frame);
-      const previous = telemetry;
-      if (sample) telemetry = applySample(telemetry, sample, timeMs);
-      if (telemetry === previous) sendInput({ kind: "tick" });
-      else sendInput({ kind: "frame", readings: telemetry.readings, alarmCodes: sample?.alarmCodes ?? [] });
+      if (!sample || !isNewSample(context.productId, sample)) return sendInput({ kind: "tick" });
+      telemetry = applySample(telemetry, sample, timeMs);
+      sendInput({ kind: "frame", readings: telemetry.readings, alarmCodes: sample.alarmCodes ?? [] });
     },
     sendInput,
     endOuting() {

@@ -2,6 +2,7 @@ import type { Outing } from "@leeway/contract/outings";
 import type { OutingContext } from "@/domain/outing/active-outing";
 import { fitSpeedPowerModel } from "@/domain/return/fit-speed-power-model";
 import { createPlayback, type TimedSample } from "./playback";
+import { buildSimulatedContext } from "./record-boat";
 
 /** Null where the app shows no value. */
 export interface ReplayResult {
@@ -15,23 +16,20 @@ export interface ReplayResult {
 
 type Outboard = Pick<OutingContext, "batteryCapacityKWh" | "modelTable">;
 
-const REPLAY_ID = "00000000-0000-4000-8000-000000000000";
-
 /** Plays the outings in order, each but the last into the logbook, and reports the final state. */
 export function replayOutings(
   { batteryCapacityKWh, modelTable }: Outboard,
   outings: readonly (readonly TimedSample[])[],
 ): ReplayResult {
   const logbook: Outing[] = [];
-  const buildContext = (): OutingContext => ({
-    productId: REPLAY_ID,
-    model: "Replay",
-    batteryCapacityKWh,
-    modelTable,
-    speedPowerModel: fitSpeedPowerModel(logbook, modelTable),
-    lastOuting: logbook.at(-1) ?? null,
-    createId: () => REPLAY_ID,
-  });
+  const buildContext = (): OutingContext =>
+    buildSimulatedContext({
+      batteryCapacityKWh,
+      modelTable,
+      speedPowerModel: fitSpeedPowerModel(logbook, modelTable),
+      lastOuting: logbook.at(-1) ?? null,
+    });
+
   let playback = createPlayback(buildContext());
   for (const samples of outings) {
     playback.endOuting();

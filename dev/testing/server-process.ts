@@ -38,7 +38,11 @@ export async function startServer(environment: Record<string, string>) {
   const { port } = JSON.parse(await server.waitForLogLine("listening"));
   const url = `http://${LOOPBACK_ADDRESS}:${port}`;
 
-  function request(method: string, path: string, { token, body }: { token?: string; body?: unknown } = {}) {
+  function sendRequest(
+    method: string,
+    path: string,
+    { token, body }: { token?: string; body?: unknown } = {},
+  ) {
     const headers = {
       "content-type": "application/json",
       authorization: `Bearer ${token}`,
@@ -47,5 +51,5 @@ export async function startServer(environment: Record<string, string>) {
     return fetch(`${url}${path}`, { method, headers, body: JSON.stringify(body) });
   }
 
-  return { ...server, url, request };
+  return { ...server, url, request: sendRequest };
 }

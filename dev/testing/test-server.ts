@@ -1,16 +1,11 @@
 import { findOrCreateUser } from "@leeway/server/account/users";
 import { startSession } from "@leeway/server/auth/sessions";
+import { rejectOnAbort } from "@/infrastructure/reject-on-abort";
 import { createFakeApi } from "../fake-api/fake-api";
 import { createMemoryDependencies } from "../fake-api/memory-dependencies";
 import { findLatestCode } from "../fake-api/memory-mailer";
 
 export const OWNER_EMAIL = "owner@example.com";
-
-function rejectOnAbort(signal?: AbortSignal | null) {
-  return new Promise<never>((_, reject) =>
-    signal?.addEventListener("abort", () => reject(new Error("request aborted"))),
-  );
-}
 
 /** The real routes on empty in-memory repositories, answering in-process. */
 export function createTestServer() {
@@ -31,7 +26,8 @@ export function createTestServer() {
 
     async fetch(url: string, { signal, ...init }: RequestInit = {}) {
       server.requests.push(`${init.method ?? "GET"} ${new URL(url).pathname}`);
-      const response = await Promise.race([fakeApi.fetch(new Request(url, init)), rejectOnAbort(signal)]);
+      const exchange = fakeApi.fetch(new Request(url, init));
+      const response = await (signal ? Promise.race([exchange, rejectOnAbort(signal)]) : exchange);
       if (server.dropsResponses) throw new TypeError("server.dropsResponses is true");
       return response;
     },

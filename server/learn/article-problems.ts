@@ -1,14 +1,12 @@
-import { parseArticleLink } from "@leeway/contract/content";
+import { isExternalLink, parseArticleLink } from "@leeway/contract/content";
 import type { ContentLibrary } from "./content-library";
 import type { Article } from "./parse-article";
 
-/** The app opens no other scheme. */
-const EXTERNAL_URL_PATTERN = /^(https?|mailto|tel):/;
 const HEADING_TAGS = ["h2", "h3"];
 
 function isLinkResolvable(url: string, articles: Article[]): boolean {
   const link = parseArticleLink(url);
-  if (!link) return EXTERNAL_URL_PATTERN.test(url);
+  if (!link) return isExternalLink(url);
 
   const target = articles.find((article) => article.item.id === link.articleId);
   if (!target) return false;

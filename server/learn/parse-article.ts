@@ -30,7 +30,7 @@ function estimateReadingMinutes(markdown: string): number {
   return Math.ceil(wordCount / WORDS_PER_MINUTE);
 }
 
-function describeError(error: unknown): string {
+function formatParseError(error: unknown): string {
   return error instanceof z.ZodError ? z.prettifyError(error) : String(error);
 }
 
@@ -52,6 +52,6 @@ export function parseArticle(fileName: string, source: string, images: ContentLi
     });
     return { item, order, references };
   } catch (error) {
-    throw new Error(`Invalid content in ${fileName}:\n${describeError(error)}`, { cause: error });
+    throw new Error(`Invalid content in ${fileName}:\n${formatParseError(error)}`, { cause: error });
   }
 }

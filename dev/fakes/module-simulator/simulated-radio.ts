@@ -53,7 +53,7 @@ export function createSimulatedRadio(simulation: Simulation): SimulatedRadio {
     setTimeout(dropConnection, RESTART_DELAY_MS);
   }
 
-  async function connect(bleId: string, onLost: Listener<void>): Promise<GattConnection> {
+  async function connectModule(bleId: string, onLost: Listener<void>): Promise<GattConnection> {
     closeConnection();
     const ownAttemptNumber = attemptNumber;
     const module = SIMULATED_MODULES.find((candidate) => candidate.bleId === bleId);
@@ -70,7 +70,7 @@ export function createSimulatedRadio(simulation: Simulation): SimulatedRadio {
     throw new ModuleLinkError("timeout");
   }
 
-  function scan(onModule: Listener<DiscoveredModule>, onError: Listener<Error>): Unsubscribe {
+  function startScan(onModule: Listener<DiscoveredModule>, onError: Listener<Error>): Unsubscribe {
     let hasReported = false;
     const timer = setInterval(() => {
       if (bluetoothState !== "ready") {
@@ -88,8 +88,8 @@ export function createSimulatedRadio(simulation: Simulation): SimulatedRadio {
     gattClient: {
       requestAccess: async () => bluetoothState,
       onBluetoothState: stateChanges.subscribe,
-      scan,
-      connect,
+      scan: startScan,
+      connect: connectModule,
       disconnect: async () => closeConnection(),
     },
     setBluetoothState(state) {

@@ -2,7 +2,7 @@ import type { Outing } from "@leeway/contract/outings";
 import { format } from "date-fns/format";
 import type { ListSection } from "@/components/common/grouped-list";
 import type { NoticeProps } from "@/design-system";
-import { groupBy } from "@/domain/return/statistics";
+import { groupBy } from "@/domain/statistics";
 import type { Formatter } from "@/domain/units/formatter";
 import { t } from "@/i18n";
 

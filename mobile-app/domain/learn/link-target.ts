@@ -1,12 +1,10 @@
-import { type ArticleLink, parseArticleLink } from "@leeway/contract/content";
+import { type ArticleLink, isExternalLink, parseArticleLink } from "@leeway/contract/content";
 
 export type LinkTarget = { type: "article"; link: ArticleLink } | { type: "external"; url: string };
-
-const EXTERNAL_URL = /^(?:https?:\/\/|mailto:|tel:)/i;
 
 /** Null for a URL that the app must not open. */
 export function resolveLinkTarget(url: string): LinkTarget | null {
   const link = parseArticleLink(url);
   if (link) return { type: "article", link };
-  return EXTERNAL_URL.test(url) ? { type: "external", url } : null;
+  return isExternalLink(url) ? { type: "external", url } : null;
 }

@@ -1,5 +1,5 @@
 import type { Coordinate } from "@leeway/contract/fields";
-import { earthRadius } from "geolib";
+import { KM_PER_DEGREE } from "@/domain/units/conversions";
 import { getAngleDifferenceDeg, normalizeAngleDeg } from "../geo/geodesy";
 
 /** In degrees. `west` exceeds `east` where the area crosses the 180° meridian. */
@@ -13,7 +13,6 @@ export interface Bounds {
 export const WORLD_BOUNDS: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
 const RAD_PER_DEG = Math.PI / 180;
-const KM_PER_DEG = (earthRadius / 1000) * RAD_PER_DEG;
 
 export function wrapLongitude(lon: number): number {
   return Math.abs(lon) <= 180 ? lon : getAngleDifferenceDeg(0, lon);
@@ -60,7 +59,7 @@ export function getBoundsAroundPoints(points: readonly Coordinate[]): Bounds {
 }
 
 export function getBoundsAroundRing(center: Coordinate, radiusKm: number): Bounds {
-  const radiusDeg = radiusKm / KM_PER_DEG;
+  const radiusDeg = radiusKm / KM_PER_DEGREE;
   const containsPole = Math.abs(center.lat) + radiusDeg >= 90;
   const halfSpanDeg = containsPole
     ? 360

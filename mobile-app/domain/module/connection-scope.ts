@@ -16,7 +16,7 @@ export function createConnectionScope(onClosed: (reason: LinkFailureReason) => v
   const closures = createEmitter<ModuleLinkError>();
   let closeError: ModuleLinkError | null = null;
 
-  function close(reason: LinkFailureReason): void {
+  function closeScope(reason: LinkFailureReason): void {
     if (closeError) return;
     closeError = new ModuleLinkError(reason);
     closures.emit(closeError);
@@ -29,7 +29,7 @@ export function createConnectionScope(onClosed: (reason: LinkFailureReason) => v
 
   async function runOperation<T>(operation: () => Promise<T>, timeoutMs = OPERATION_TIMEOUT_MS): Promise<T> {
     throwIfClosed();
-    const timer = setTimeout(() => close("timeout"), timeoutMs);
+    const timer = setTimeout(() => closeScope("timeout"), timeoutMs);
     let unsubscribe = (): void => {};
     try {
       return await new Promise<T>((resolve, reject) => {
@@ -42,5 +42,5 @@ export function createConnectionScope(onClosed: (reason: LinkFailureReason) => v
     }
   }
 
-  return { runOperation, close, throwIfClosed, isClosed: () => closeError !== null };
+  return { runOperation, close: closeScope, throwIfClosed, isClosed: () => closeError !== null };
 }

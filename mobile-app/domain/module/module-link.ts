@@ -63,12 +63,12 @@ export function createModuleLink(gattClient: GattClient): ModuleLink {
       authenticatedSession = session;
       return result;
     } catch (error) {
-      if (!scope.isClosed()) void disconnect();
+      if (!scope.isClosed()) void disconnectModule();
       throw error;
     }
   }
 
-  function disconnect(): Promise<void> {
+  function disconnectModule(): Promise<void> {
     currentScope?.close("cancelled");
     return gattClient.disconnect();
   }
@@ -84,7 +84,7 @@ export function createModuleLink(gattClient: GattClient): ModuleLink {
     scan: gattClient.scan,
     onFrame: frames.subscribe,
     onConnectionLost: connectionLosses.subscribe,
-    disconnect,
+    disconnect: disconnectModule,
     pair: (bleId, code) =>
       openSession(bleId, async (session) => {
         const { secret } = await session.sendRequest({ op: "pair", code }, pairResponseSchema);

@@ -14,6 +14,7 @@ import {
   splitIntoPackets,
 } from "@/domain/module/protocol";
 import type { GattConnection } from "@/domain/ports/gatt-client";
+import { createTaskQueue } from "@/domain/task-queue";
 
 /** ATT's own limit. It covers the system's bonding dialog and the module hashing an image. */
 const CONTROL_WRITE_TIMEOUT_MS = 30_000;
@@ -31,7 +32,7 @@ export interface ModuleSession {
 
 export function createModuleSession(connection: GattConnection, scope: ConnectionScope): ModuleSession {
   // The control characteristic holds one response, so requests must not interleave.
-  let previousRequest: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function exchangeRequest(request: ControlRequest): Promise<unknown> {
     for (const packet of splitIntoPackets(JSON.stringify(request) + REQUEST_TERMINATOR, connection.mtu)) {
@@ -45,11 +46,8 @@ export function createModuleSession(connection: GattConnection, scope: Connectio
 
   return {
     chunkPayloadBytes: getMaxPacketBytes(connection.mtu) - OFFSET_BYTES,
-    async sendRequest(request, responseSchema) {
-      const exchange = previousRequest.then(() => exchangeRequest(request));
-      previousRequest = exchange.catch(() => {});
-      return parseResponse(request, await exchange, responseSchema);
-    },
+    sendRequest: async (request, responseSchema) =>
+      parseResponse(request, await enqueueTask(() => exchangeRequest(request)), responseSchema),
     writeChunk: (offset, payload) =>
       scope.runOperation(() =>
         connection.writeWithoutResponse(CHARACTERISTICS.firmware, encodeOffsetPacket(offset, payload)),

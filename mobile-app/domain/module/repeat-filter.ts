@@ -5,11 +5,13 @@ import type { TelemetrySample } from "@/domain/telemetry/sample";
  * clock reset blocks nothing. Without a time, equal samples are steady readings and all pass.
  */
 export function createRepeatFilter(): (bleId: string, sample: TelemetrySample) => boolean {
-  let previousKey: string | null = null;
+  let previous: { bleId: string; sample: TelemetrySample } | null = null;
   return (bleId, sample) => {
-    const key = JSON.stringify([bleId, sample]);
-    const isRepeat = sample.moduleTimeS !== undefined && key === previousKey;
-    previousKey = key;
+    const current = { bleId, sample };
+    const hasSameTime =
+      sample.moduleTimeS !== undefined && sample.moduleTimeS === previous?.sample.moduleTimeS;
+    const isRepeat = hasSameTime && JSON.stringify(current) === JSON.stringify(previous);
+    previous = current;
     return !isRepeat;
   };
 }

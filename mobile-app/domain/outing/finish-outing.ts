@@ -1,7 +1,7 @@
 import type { Outing } from "@leeway/contract/outings";
 import { getDistanceKm } from "../geo/geodesy";
-import { roundTo, sumBy } from "../return/statistics";
 import type { TrackNode } from "../return/track-graph";
+import { roundTo, sumBy } from "../statistics";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "../units/conversions";
 import type { ActiveOuting } from "./active-outing";
 import type { OutingSummary } from "./outing-summary";

@@ -3,7 +3,7 @@ import type { Outing } from "@leeway/contract/outings";
 import { findCoursePairs, getPairedMean } from "../return/course-pairs";
 import { fitSpeedPowerModel } from "../return/fit-speed-power-model";
 import { predictSpeedKmh } from "../return/speed-power-model";
-import { groupBy, sumBy } from "../return/statistics";
+import { groupBy, sumBy } from "../statistics";
 
 /** A season is a calendar year in the phone's time zone. */
 export interface SeasonTotals {

@@ -1,9 +1,10 @@
 import { coordinateSchema } from "@leeway/contract/fields";
 import * as z from "zod";
+import { restoreTrack } from "@/domain/track/track";
 import { adviceMemorySchema } from "../return/advice";
 import { progressSchema } from "../return/progress";
-import { roundTo } from "../return/statistics";
 import type { TrackNode } from "../return/track-graph";
+import { roundTo } from "../statistics";
 import type { ActiveOuting } from "./active-outing";
 import { createCruiseTracker } from "./cruise";
 import { outingSummarySchema } from "./outing-summary";
@@ -70,21 +71,10 @@ export function serializeOuting({
 export function restoreRecorder(saved: SavedOuting): RecorderState {
   const { summary, progress, adviceMemory } = saved;
   const nodes = saved.nodes.map((node) => unpackNode(node, summary.startedAtMs));
-  const last = nodes.at(-1)?.point;
-  const latest = last
-    ? {
-        lat: last.lat,
-        lon: last.lon,
-        timestampMs: last.timeMs,
-        accuracyM: null,
-        speedKmh: null,
-        courseDeg: null,
-      }
-    : null;
   const cruiseTracker = createCruiseTracker(saved.cruise, true);
   return {
     ...INITIAL_RECORDER_STATE,
-    track: { points: nodes.map((node) => node.point), latest, outliers: null },
+    track: restoreTrack(nodes.map((node) => node.point)),
     outing: { summary, nodes, legRun: null, cruiseTracker, progress, adviceMemory, route: null },
   };
 }

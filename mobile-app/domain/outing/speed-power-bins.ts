@@ -1,8 +1,8 @@
 import { COURSE_SECTOR_COUNT, MAX_SPEED_POWER_BIN_COUNT, type SpeedPowerBin } from "@leeway/contract/outings";
 import { getAngleDifferenceDeg, getBearingDeg } from "../geo/geodesy";
 import { getCourseMean } from "../return/course-pairs";
-import { groupBy, roundTo, sumBy } from "../return/statistics";
 import type { TrackNode } from "../return/track-graph";
+import { groupBy, roundTo, sumBy } from "../statistics";
 
 /** Each power level is 25 % above the one below it. */
 const POWER_LEVEL_RATIO = 1.25;

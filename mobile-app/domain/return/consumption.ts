@@ -1,9 +1,9 @@
 import type { ModelTableRow } from "@leeway/contract/catalog";
+import { roundTo, sumBy } from "@/domain/statistics";
 import { interpolateRow } from "../catalog/model-table";
 import type { WindowMeans } from "../telemetry/smoothing-window";
 import type { ReturnRoute } from "./return-route";
 import { getTableSpeedKmh, predictSpeedKmh } from "./speed-power-model";
-import { roundTo, sumBy } from "./statistics";
 
 /** The allowance for current and wind while the boat has no fit. */
 export const LEARNING_FACTOR = 1.3;

@@ -1,5 +1,5 @@
 import { COURSE_SECTOR_COUNT, type Outing, type SpeedPowerBin } from "@leeway/contract/outings";
-import { getWeightedMean, sumBy } from "./statistics";
+import { getWeightedMean, sumBy } from "@/domain/statistics";
 
 const MIN_COURSE_DURATION_S = 45;
 

@@ -1,7 +1,7 @@
+import { getWeightedMean, groupBy, sumBy } from "@/domain/statistics";
 import type { Progress } from "./progress";
 import type { ReturnLeg } from "./return-path";
 import { predictSpeedKmh, type SpeedPowerModel } from "./speed-power-model";
-import { getWeightedMean, groupBy, sumBy } from "./statistics";
 import type { SteadyRun, TrackNode } from "./track-graph";
 
 /** Legs are grouped by drift, so that an estimate takes the same time on a path of any length. */

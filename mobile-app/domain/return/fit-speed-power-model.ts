@@ -1,8 +1,8 @@
 import type { ModelTableRow } from "@leeway/contract/catalog";
 import type { Outing, SpeedPowerBin } from "@leeway/contract/outings";
+import { sumBy } from "@/domain/statistics";
 import { type CoursePair, findCoursePairs, getCourseMean, getPairedMean } from "./course-pairs";
 import { predictSpeedKmh, type SpeedPowerModel } from "./speed-power-model";
-import { sumBy } from "./statistics";
 
 /** Older outings drop out, so that the curve follows fouling and a changed boat. */
 const MAX_OUTING_COUNT = 12;

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { sumBy } from "./statistics";
+import { sumBy } from "@/domain/statistics";
 
 /** At 40 m a leg, a turn shows within about 80 m and a new route home within about 200 m. */
 const SHORT_LEG_COUNT = 3;

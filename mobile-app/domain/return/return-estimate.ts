@@ -1,5 +1,6 @@
 import type { ModelTableRow } from "@leeway/contract/catalog";
 import type { Coordinate } from "@leeway/contract/fields";
+import { sumBy } from "@/domain/statistics";
 import type { WindowMeans } from "../telemetry/smoothing-window";
 import { type Advice, type AdviceMemory, decideAdvice } from "./advice";
 import {
@@ -12,7 +13,6 @@ import {
 import type { ReturnDrift } from "./drift";
 import { findLongTrack, type LongTrack } from "./long-track";
 import { getReturnDistanceKm, type ReturnRoute } from "./return-route";
-import { sumBy } from "./statistics";
 
 /** The share of the battery's capacity that the advice keeps for arrival. */
 const RESERVE_RATIO = 0.1;

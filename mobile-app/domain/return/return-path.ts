@@ -1,8 +1,8 @@
 import type { Coordinate } from "@leeway/contract/fields";
+import { sumBy } from "@/domain/statistics";
 import { getDistanceKm } from "../geo/geodesy";
 import { createLocalDistanceKm } from "../track/local-distance";
 import type { PathPoint } from "../track/track";
-import { sumBy } from "./statistics";
 import type { SteadyRun, TrackNode } from "./track-graph";
 
 /** A return point further than this from the track is reached by a marked bridge. */

@@ -23,7 +23,6 @@ export interface TelemetryState extends HeldReadings {
   history: readonly HistoryPoint[];
   modelTable: readonly ModelTableRow[];
   window: SmoothingWindow;
-  lastSample: TelemetrySample | null;
 }
 
 export function createTelemetryState(modelTable: readonly ModelTableRow[]): TelemetryState {
@@ -35,17 +34,7 @@ export function createTelemetryState(modelTable: readonly ModelTableRow[]): Tele
     history: [],
     modelTable,
     window: [],
-    lastSample: null,
   };
-}
-
-/** The module's clock has a resolution of 1 s, so a frame with the same time and new content is no repeat. */
-function isRepeatedSample(sample: TelemetrySample, previous: TelemetrySample | null): boolean {
-  return (
-    sample.moduleTimeS !== undefined &&
-    sample.moduleTimeS === previous?.moduleTimeS &&
-    JSON.stringify(sample) === JSON.stringify(previous)
-  );
 }
 
 function getRangeSpeedKmh(table: readonly ModelTableRow[], readings: Readings, means: WindowMeans): number {
@@ -75,13 +64,12 @@ function updateEstimate(
   return { window, estimate: { runtimeH, rangeKm, isStale: false, rangeUpdatedAtMs: nowMs } };
 }
 
-/** Returns `state` itself for a repeated frame. Time and memory per frame are constant. */
+/** Time and memory per frame are constant. */
 export function applySample(
   state: TelemetryState,
   sample: TelemetrySample,
   receivedAtMs: number,
 ): TelemetryState {
-  if (isRepeatedSample(sample, state.lastSample)) return state;
   const { readings, validAtMs } = updateReadings(state, sample, receivedAtMs);
   const { window, estimate } = updateEstimate(state, readings, receivedAtMs);
   return {
@@ -92,6 +80,5 @@ export function applySample(
     history: appendHistory(state.history, readings, receivedAtMs),
     modelTable: state.modelTable,
     window,
-    lastSample: sample,
   };
 }

@@ -1,7 +1,6 @@
 import type { Coordinate } from "@leeway/contract/fields";
+import { KM_PER_DEGREE } from "@/domain/units/conversions";
 import { getAngleDifferenceDeg } from "../geo/geodesy";
-
-export const KM_PER_DEGREE = 111.195;
 
 /** A planar distance from `origin`: accurate nearby, and cheap enough to scan a whole track. */
 export function createLocalDistanceKm(origin: Coordinate): (point: Coordinate) => number {

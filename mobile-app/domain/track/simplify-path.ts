@@ -1,7 +1,7 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import simplify from "simplify-js";
+import { KM_PER_DEGREE } from "@/domain/units/conversions";
 import { getAngleDifferenceDeg } from "../geo/geodesy";
-import { KM_PER_DEGREE } from "./local-distance";
 
 const METERS_PER_DEGREE = KM_PER_DEGREE * 1000;
 const INITIAL_TOLERANCE_M = 1;

@@ -1,6 +1,6 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import { getPathLengthKm } from "../geo/geodesy";
-import { sumBy } from "../return/statistics";
+import { sumBy } from "../statistics";
 import type { PathPoint } from "./track";
 
 export interface PathSegment {

@@ -82,3 +82,12 @@ export function appendPositions(track: Track, positions: readonly Position[]): T
 export function sortByTime(positions: readonly Position[]): Position[] {
   return [...positions].sort((first, second) => first.timestampMs - second.timestampMs);
 }
+
+/** A track that continues from saved `points`. */
+export function restoreTrack(points: readonly TrackPoint[]): Track {
+  const last = points.at(-1);
+  if (!last) return EMPTY_TRACK;
+  const { lat, lon, timeMs: timestampMs } = last;
+  const latest = { lat, lon, timestampMs, accuracyM: null, speedKmh: null, courseDeg: null };
+  return { points, latest, outliers: null };
+}

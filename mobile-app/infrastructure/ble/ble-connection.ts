@@ -42,7 +42,7 @@ export function openBleConnection(manager: BleManager, bleId: string, onLost: Li
     if (isClosed) throw new ModuleLinkError("cancelled");
   }
 
-  function monitor(characteristic: string, onPacket: Listener<Uint8Array>): void {
+  function monitorCharacteristic(characteristic: string, onPacket: Listener<Uint8Array>): void {
     subscriptions.push(
       manager.monitorCharacteristicForDevice(bleId, SERVICE_UUID, characteristic, (error, notification) => {
         if (error && error.errorCode !== BleErrorCode.OperationCancelled) reportLoss();
@@ -51,7 +51,7 @@ export function openBleConnection(manager: BleManager, bleId: string, onLost: Li
     );
   }
 
-  async function open(): Promise<GattConnection> {
+  async function prepareConnection(): Promise<GattConnection> {
     const device = await connectedDevice;
     isConnecting = false;
     throwIfClosed();
@@ -59,7 +59,7 @@ export function openBleConnection(manager: BleManager, bleId: string, onLost: Li
     await manager.discoverAllServicesAndCharacteristicsForDevice(bleId);
     const mtu = await readMtu(device);
     throwIfClosed();
-    return { mtu, monitor, ...createCharacteristicAccess(manager, bleId) };
+    return { mtu, monitor: monitorCharacteristic, ...createCharacteristicAccess(manager, bleId) };
   }
 
   // The library rejects when the device is not connected.
@@ -67,7 +67,7 @@ export function openBleConnection(manager: BleManager, bleId: string, onLost: Li
     await manager.cancelDeviceConnection(bleId).catch(() => {});
   }
 
-  async function close(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     const wasConnecting = isConnecting;
     isClosed = true;
     for (const subscription of subscriptions) subscription.remove();
@@ -76,7 +76,7 @@ export function openBleConnection(manager: BleManager, bleId: string, onLost: Li
     if (wasConnecting) await connectedDevice.then(cancelConnection, () => {});
   }
 
-  return { opened: open().catch(throwLinkError), close };
+  return { opened: prepareConnection().catch(throwLinkError), close: closeConnection };
 }
 
 function createCharacteristicAccess(

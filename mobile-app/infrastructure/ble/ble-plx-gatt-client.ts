@@ -18,7 +18,7 @@ export function createBlePlxGattClient({ isModulePaired }: BlePlxOptions): GattC
   let previousClosure = Promise.resolve();
   let attemptNumber = 0;
 
-  function disconnect(): Promise<void> {
+  function disconnectDevice(): Promise<void> {
     attemptNumber++;
     if (current) previousClosure = current.connection.close();
     current = null;
@@ -28,12 +28,12 @@ export function createBlePlxGattClient({ isModulePaired }: BlePlxOptions): GattC
   function handleLoss(): void {
     if (!current) return;
     const { onLost } = current;
-    void disconnect();
+    void disconnectDevice();
     onLost();
   }
 
-  async function connect(bleId: string, onLost: Listener<void>): Promise<GattConnection> {
-    const closure = disconnect();
+  async function connectDevice(bleId: string, onLost: Listener<void>): Promise<GattConnection> {
+    const closure = disconnectDevice();
     const ownAttemptNumber = attemptNumber;
     await closure;
     const manager = await adapter.getReadyManager("connect").catch(throwLinkError);
@@ -43,7 +43,7 @@ export function createBlePlxGattClient({ isModulePaired }: BlePlxOptions): GattC
     try {
       return await connection.opened;
     } catch (error) {
-      if (attemptNumber === ownAttemptNumber) void disconnect();
+      if (attemptNumber === ownAttemptNumber) void disconnectDevice();
       throw error;
     }
   }
@@ -60,7 +60,7 @@ export function createBlePlxGattClient({ isModulePaired }: BlePlxOptions): GattC
         .catch(throwLinkError),
     onBluetoothState: adapter.onStateChange,
     scan: createBleScanner(adapter),
-    connect,
-    disconnect,
+    connect: connectDevice,
+    disconnect: disconnectDevice,
   };
 }

@@ -48,7 +48,7 @@ export function createContentStore(
 
   const listQuery = { queryKey: ["content"], queryFn: fetchArticles };
 
-  async function download(ids: readonly string[]): Promise<void> {
+  async function downloadArticles(ids: readonly string[]): Promise<void> {
     await saved.save(ids, () => queryClient.fetchQuery(listQuery));
     // Images on screen that had failed to load are now on the phone.
     await queryClient.refetchQueries({ queryKey: [IMAGE_QUERY_NAME], type: "active", stale: true });
@@ -67,12 +67,12 @@ export function createContentStore(
       queryKey: [IMAGE_QUERY_NAME, article.id, article.version, imageName],
       queryFn: () => contentFiles.loadImage(article, imageName),
     }),
-    download,
+    download: downloadArticles,
     async downloadMissingManual() {
       await saved.loading;
       if (summaries.getState().length === 0) await queryClient.fetchQuery(listQuery);
       const missingSections = summaries.getState().filter(isMissingManualSection);
-      if (missingSections.length > 0) await download(missingSections.map(({ id }) => id));
+      if (missingSections.length > 0) await downloadArticles(missingSections.map(({ id }) => id));
     },
     remove(ids) {
       removedIds.set([...new Set([...removedIds.getState(), ...ids])]);

@@ -1,6 +1,7 @@
 import type { ContentItem } from "@leeway/contract/content";
 import { createStore } from "zustand/vanilla";
 import { findById } from "@/domain/learn/library";
+import { createTaskQueue } from "@/domain/task-queue";
 import type { ArticleVersion, ContentFiles } from "@/stores/learn/content-files";
 import type { ReadableStore } from "@/stores/readable-store";
 
@@ -22,17 +23,11 @@ export interface SavedArticleStore extends ReadableStore<SavedArticleState> {
 
 export function createSavedArticleStore(contentFiles: ContentFiles): SavedArticleStore {
   const store = createStore<SavedArticleState>(() => ({ isLoaded: false, articles: [], downloadingIds: [] }));
-  const loading = contentFiles
-    .readSavedArticles()
-    .then((articles) => store.setState({ isLoaded: true, articles }));
-  let lastTask = loading;
-
-  /** Tasks run one at a time, because each rewrites the one file of saved articles. */
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => {});
-    return result;
-  }
+  // Tasks run one at a time, because each rewrites the one file of saved articles.
+  const enqueueTask = createTaskQueue();
+  const loading = enqueueTask(async () =>
+    store.setState({ isLoaded: true, articles: await contentFiles.readSavedArticles() }),
+  );
 
   async function commitArticles(articles: readonly ContentItem[]): Promise<void> {
     await contentFiles.writeSavedArticles(articles);

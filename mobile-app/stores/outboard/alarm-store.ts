@@ -87,9 +87,7 @@ export function createAlarmStore(
 
   events.subscribe(deriveState);
   pairings.subscribe(deriveState);
-  products.onDeletion((isDeleted) =>
-    events.replaceAll(new Map([...events.getState()].filter(([, event]) => !isDeleted(event.productId)))),
-  );
+  products.onDeletion((isDeleted) => events.removeWhere((event) => isDeleted(event.productId)));
   connection.onSample(applyAlarmCodes);
   systemStatus.subscribe(notifyInBackground);
 

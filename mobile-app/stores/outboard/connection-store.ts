@@ -42,7 +42,7 @@ export function createConnectionStore(
 ): ConnectionStore {
   const samples = createEmitter<ReceivedSample>();
   const moduleInfos = createEmitter<{ productId: string; info: ModuleInfo }>();
-  const supervisor = createLinkSupervisor({ connect, disconnect });
+  const supervisor = createLinkSupervisor({ connect: connectModule, disconnect: disconnectModule });
   /** The outboard whose module the link is connected to. Without it, frames are dropped. */
   let linkedProductId: string | null = null;
   /** Above 1 while a pairing that a later one has cancelled is still ending. */
@@ -52,7 +52,7 @@ export function createConnectionStore(
     return pendingPairingCount > 0 ? undefined : pairings.getState().activeOutboard?.id;
   }
 
-  async function connect(): Promise<void> {
+  async function connectModule(): Promise<void> {
     linkedProductId = null;
     const productId = getActiveId();
     const credentials = productId && (await pairings.readCredentials(productId));
@@ -64,12 +64,12 @@ export function createConnectionStore(
     moduleInfos.emit({ productId, info });
   }
 
-  function disconnect(): void {
+  function disconnectModule(): void {
     linkedProductId = null;
     void moduleLink.disconnect();
   }
 
-  function reconnect(): void {
+  function restartAttempts(): void {
     if (supervisor.getState().status === "disconnected") supervisor.start();
   }
 
@@ -81,7 +81,7 @@ export function createConnectionStore(
   pairings.subscribe((state, previous) => {
     if (state.activeOutboard?.id !== previous.activeOutboard?.id) followActiveOutboard();
   });
-  moduleLink.onBluetoothState((state) => state === "ready" && reconnect());
+  moduleLink.onBluetoothState((state) => state === "ready" && restartAttempts());
   moduleLink.onConnectionLost(supervisor.reportLoss);
   moduleLink.onFrame((sample) => {
     if (linkedProductId === null) return;
@@ -90,12 +90,12 @@ export function createConnectionStore(
   });
   systemStatus.onForeground(() => {
     supervisor.checkDeadline();
-    reconnect();
+    restartAttempts();
   });
 
   return {
     ...supervisor,
-    reconnect,
+    reconnect: restartAttempts,
     onSample: samples.subscribe,
     onModuleInfo: moduleInfos.subscribe,
     async pair(productId, { bleId, name }, code) {
@@ -108,7 +108,7 @@ export function createConnectionStore(
         }
         await pairings.add(productId, module);
       } catch (error) {
-        if (pendingPairingCount === 1) disconnect();
+        if (pendingPairingCount === 1) disconnectModule();
         throw error;
       } finally {
         pendingPairingCount -= 1;

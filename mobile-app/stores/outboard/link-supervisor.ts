@@ -44,7 +44,7 @@ export function createLinkSupervisor(link: { connect(): Promise<void>; disconnec
     if (timeMs !== null) timer = setTimeout(handleDeadline, timeMs - Date.now());
   }
 
-  function finish(state: ConnectionState): void {
+  function stopAttempts(state: ConnectionState): void {
     attemptNumber += 1;
     setDeadline(null);
     link.disconnect();
@@ -62,7 +62,7 @@ export function createLinkSupervisor(link: { connect(): Promise<void>; disconnec
     } catch (error) {
       if (ownNumber !== attemptNumber) return;
       const blocker = BLOCKERS.find((reason) => reason === getLinkFailureReason(error));
-      if (blocker) finish({ status: "disconnected", blocker });
+      if (blocker) stopAttempts({ status: "disconnected", blocker });
       else setDeadline(startMs + RETRY_INTERVAL_MS);
     }
   }
@@ -76,14 +76,14 @@ export function createLinkSupervisor(link: { connect(): Promise<void>; disconnec
   function handleDeadline(): void {
     if (store.getState().status === "connected") startAttempts("retrying");
     else if (Date.now() < retryUntilMs) void attemptConnection();
-    else finish({ status: "disconnected", blocker: null });
+    else stopAttempts({ status: "disconnected", blocker: null });
   }
 
   return {
     ...store,
     start: () => startAttempts("connecting"),
     stop() {
-      if (store.getState().status !== "idle") finish({ status: "idle" });
+      if (store.getState().status !== "idle") stopAttempts({ status: "idle" });
     },
     reportFrame() {
       attemptNumber += 1;

@@ -63,7 +63,7 @@ export function createPairingStore(
     store.setState({ pairedOutboards, activeOutboard });
   }
 
-  async function remove(productId: string): Promise<void> {
+  async function removePairing(productId: string): Promise<void> {
     pairings.remove(productId);
     await secrets.delete(productId);
   }
@@ -72,15 +72,15 @@ export function createPairingStore(
   products.onDeletion((isDeleted) => {
     // A secret that stays behind is never read.
     for (const productId of [...pairings.getState().keys()].filter(isDeleted))
-      remove(productId).catch(() => {});
+      removePairing(productId).catch(() => {});
   });
 
   return {
     ...store,
     findPairing,
-    remove,
+    remove: removePairing,
     select: selectedId.set,
-    removeAll: async () => void (await Promise.all([...pairings.getState().keys()].map(remove))),
+    removeAll: async () => void (await Promise.all([...pairings.getState().keys()].map(removePairing))),
     async readCredentials(productId) {
       const pairing = findPairing(productId);
       const secret = await secrets.read(productId);

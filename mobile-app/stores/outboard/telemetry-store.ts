@@ -61,10 +61,7 @@ export function createTelemetryStore({
     if (activeOutboard?.id !== previous.activeOutboard?.id) resetTelemetry(activeOutboard);
   });
   userStorage.subscribe(() => resetTelemetry(pairings.getState().activeOutboard));
-  products.onDeletion((isDeleted) => {
-    for (const productId of [...lastReadings.getState().keys()].filter(isDeleted))
-      lastReadings.remove(productId);
-  });
+  products.onDeletion((isDeleted) => lastReadings.removeWhere((_, productId) => isDeleted(productId)));
   connection.onSample(({ productId, sample, receivedAtMs }) => {
     store.setState(applySample(store.getState(), sample, receivedAtMs), true);
     const savedAtMs = lastReadings.getState().get(productId)?.receivedAtMs ?? 0;

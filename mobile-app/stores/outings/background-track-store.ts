@@ -3,7 +3,7 @@ import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Position } from "@/domain/geo/position";
 import type { FileStore } from "@/domain/ports/file-store";
-import { appendPositions, EMPTY_TRACK, type Track } from "@/domain/track/track";
+import { appendPositions, EMPTY_TRACK, restoreTrack, type Track } from "@/domain/track/track";
 import type { CoreStores } from "@/stores/core-stores";
 import { createRecordingFile } from "@/stores/outings/recording-file";
 import type { ReadableStore } from "@/stores/readable-store";
@@ -31,22 +31,17 @@ export function createBackgroundTrackStore(
   let restoration = Promise.resolve();
   let savedPoints = EMPTY_TRACK.points;
 
-  async function restoreTrack(): Promise<void> {
+  async function loadSavedTrack(): Promise<void> {
     const scope = userStorage.getState();
     store.setState(EMPTY_TRACK, true);
     const points = await file.read();
-    const last = points?.at(-1);
-    if (!points || !last || userStorage.getState() !== scope) return;
-    const { lat, lon, timeMs: timestampMs } = last;
+    if (!points || userStorage.getState() !== scope) return;
     savedPoints = points;
-    store.setState({
-      points,
-      latest: { lat, lon, timestampMs, accuracyM: null, speedKmh: null, courseDeg: null },
-    });
+    store.setState(restoreTrack(points), true);
   }
 
   userStorage.subscribe(() => {
-    restoration = restoreTrack();
+    restoration = loadSavedTrack();
   });
 
   return {

@@ -1,6 +1,7 @@
 import type * as z from "zod";
 import { createStore } from "zustand/vanilla";
 import type { FileStore } from "@/domain/ports/file-store";
+import { createTaskQueue } from "@/domain/task-queue";
 import type { CoreStores } from "@/stores/core-stores";
 import type { ReadableStore } from "@/stores/readable-store";
 import { deserializeValue, serializeValue } from "@/stores/storage/stored-format";
@@ -29,14 +30,12 @@ export function createRecordingFile<T>(
   schema: z.ZodType<T>,
 ): RecordingFile<T> {
   const store = createStore(() => ({ hasSaveFailed: false }));
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let savedAtMs = Number.NEGATIVE_INFINITY;
 
   function enqueueOperation<Result>(run: (path: string) => Promise<Result>): Promise<Result | null> {
     const path = `${userStorage.getState().namespace}/${name}`;
-    const operation = lastOperation.then(() => run(path)).catch(() => null);
-    lastOperation = operation;
-    return operation;
+    return enqueueTask(() => run(path)).catch(() => null);
   }
 
   function setSaveFailed(hasSaveFailed: boolean): void {
@@ -72,6 +71,6 @@ export function createRecordingFile<T>(
         if (!writeQueue.getState().hasUnsavedChanges) await files.delete(path);
       });
     },
-    waitUntilIdle: async () => void (await lastOperation),
+    waitUntilIdle: () => enqueueTask(async () => {}),
   };
 }

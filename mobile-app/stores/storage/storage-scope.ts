@@ -98,7 +98,7 @@ export function createStorageScope(writeQueue: WriteQueue): StorageScope {
     return collection;
   }
 
-  async function open(namespace: string): Promise<void> {
+  async function openNamespace(namespace: string): Promise<void> {
     const prefix = `${namespace}/`;
     const entries = selectByPrefix(await writeQueue.readEntries(prefix), prefix);
     keyPrefix = prefix;
@@ -107,5 +107,5 @@ export function createStorageScope(writeQueue: WriteQueue): StorageScope {
     scope.setState({ namespace, unreadableKeys });
   }
 
-  return { ...scope, createValue, createCollection, open };
+  return { ...scope, createValue, createCollection, open: openNamespace };
 }

@@ -4,6 +4,7 @@ import type { ReadableStore } from "@/stores/readable-store";
 export interface StoredCollection<T> extends ReadableStore<ReadonlyMap<string, T>> {
   put(id: string, record: T): void;
   remove(id: string): void;
+  removeWhere(isMatch: (record: T, id: string) => boolean): void;
   /** Stores only the records whose identity changed. */
   replaceAll(records: ReadonlyMap<string, T>): void;
   /** Parses nothing, so the count of a lazy collection includes unreadable records until its first use. */
@@ -53,6 +54,11 @@ export function createStoredCollection<T>(
     store.setState(records, true);
   }
 
+  function removeWhere(isMatch: (record: T, id: string) => boolean): void {
+    const keptRecords = new Map([...getState()].filter(([id, record]) => !isMatch(record, id)));
+    if (keptRecords.size < getState().size) replaceAll(keptRecords);
+  }
+
   return {
     load(textsById) {
       unparsedTexts = textsById;
@@ -61,6 +67,7 @@ export function createStoredCollection<T>(
     collection: {
       getState,
       replaceAll,
+      removeWhere,
       getInitialState: store.getInitialState,
       getCount: () => (unparsedTexts ?? store.getState()).size,
       subscribe(listener) {
@@ -69,10 +76,7 @@ export function createStoredCollection<T>(
         return store.subscribe(listener);
       },
       put: (id, record) => replaceAll(new Map(getState()).set(id, record)),
-      remove(id) {
-        const records = new Map(getState());
-        if (records.delete(id)) replaceAll(records);
-      },
+      remove: (id) => removeWhere((_, otherId) => otherId === id),
     },
   };
 }

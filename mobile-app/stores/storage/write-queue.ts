@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "@/domain/ports/key-value-storage";
+import { createTaskScheduler } from "@/domain/task-queue";
 import type { ReadableStore } from "@/stores/readable-store";
 
 export interface WriteQueue extends ReadableStore<{ hasUnsavedChanges: boolean }> {
@@ -14,11 +15,9 @@ export interface WriteQueue extends ReadableStore<{ hasUnsavedChanges: boolean }
 export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
   const store = createStore(() => ({ hasUnsavedChanges: false }));
   const queuedWrites = new Map<string, string | null>();
-  let lastFlush = Promise.resolve();
-  let isFlushScheduled = false;
+  const { scheduleRun: flushWrites } = createTaskScheduler(storeQueuedWrites);
 
   async function storeQueuedWrites(): Promise<void> {
-    isFlushScheduled = false;
     const batch = [...queuedWrites];
     const entries = batch.filter((entry): entry is [string, string] => entry[1] !== null);
     const deletedKeys = batch.filter(([, value]) => value === null).map(([key]) => key);
@@ -33,21 +32,15 @@ export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
     }
   }
 
-  function flush(): Promise<void> {
-    if (!isFlushScheduled) lastFlush = lastFlush.then(storeQueuedWrites);
-    isFlushScheduled = true;
-    return lastFlush;
-  }
-
   return {
     ...store,
-    flush,
+    flush: flushWrites,
     enqueue(key, value) {
       queuedWrites.set(key, value);
-      void flush();
+      void flushWrites();
     },
     async readEntries(prefix) {
-      await flush();
+      await flushWrites();
       const entries = new Map(await storage.readEntries(prefix));
       for (const [key, value] of queuedWrites) {
         if (value === null) entries.delete(key);

@@ -1,5 +1,6 @@
 import type { Trip } from "@leeway/contract/trips";
 import * as z from "zod";
+import { createTaskScheduler } from "@/domain/task-queue";
 import type { AidStores } from "@/stores/aids/aid-stores";
 import type { CoreStores } from "@/stores/core-stores";
 import type { PoiStore } from "@/stores/trips/poi-store";
@@ -16,8 +17,7 @@ export function startOfflineCaching(
 ): void {
   /** By trip id, the `updatedAt` of the version that is cached. */
   const cachedVersions = userStorage.createCollection("cached-trips", z.string());
-  let lastRun = Promise.resolve();
-  let isRunQueued = false;
+  const { scheduleRun, hasWaitingRun } = createTaskScheduler(cacheChangedTrips);
 
   async function cacheTrip({ name, waypoints }: Trip): Promise<boolean> {
     const [start] = waypoints;
@@ -30,26 +30,17 @@ export function startOfflineCaching(
 
   /** One trip at a time, since an import or a sign-in can add hundreds. It stops at the first failure. */
   async function cacheChangedTrips(): Promise<void> {
-    isRunQueued = false;
-    cachedVersions.replaceAll(
-      new Map([...cachedVersions.getState()].filter(([id]) => trips.getState().has(id))),
-    );
+    cachedVersions.removeWhere((_, tripId) => !trips.getState().has(tripId));
     // The oldest goes first, because a full cache evicts the areas that it received first.
     for (const trip of listTrips(trips.getState()).reverse()) {
       if (cachedVersions.getState().get(trip.id) === trip.updatedAt) continue;
-      // A queued run means that the trips or the user may have changed, and it continues from here.
-      if (isRunQueued || !(await cacheTrip(trip))) return;
+      // A waiting run means that the trips or the user may have changed, and it continues from here.
+      if (hasWaitingRun() || !(await cacheTrip(trip))) return;
       if (trips.getState().get(trip.id) === trip) cachedVersions.put(trip.id, trip.updatedAt);
     }
   }
 
-  function queueRun(): void {
-    if (isRunQueued) return;
-    isRunQueued = true;
-    lastRun = lastRun.then(cacheChangedTrips, cacheChangedTrips);
-  }
-
-  trips.subscribe(queueRun);
-  systemStatus.onOnline(queueRun);
-  systemStatus.onForeground(queueRun);
+  trips.subscribe(scheduleRun);
+  systemStatus.onOnline(scheduleRun);
+  systemStatus.onForeground(scheduleRun);
 }

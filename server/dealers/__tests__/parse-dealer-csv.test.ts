@@ -13,7 +13,7 @@ const DEALER = {
   address: "Quay 1, Hagnau",
 };
 
-const parse = (...lines) => parseDealerCsv(lines.join("\r\n"), "dealers.csv");
+const parseLines = (...lines) => parseDealerCsv(lines.join("\r\n"), "dealers.csv");
 
 it.each([
   ["commas", [HEADER, ROW]],
@@ -31,7 +31,7 @@ it.each([
     ],
   ],
 ])("reads a file with %s", (_, lines) => {
-  expect(parse(...lines)).toEqual([DEALER]);
+  expect(parseLines(...lines)).toEqual([DEALER]);
 });
 
 it.each([
@@ -44,9 +44,9 @@ it.each([
   ['8,"Werft,47,9,,,', "row 3: Quoted field unterminated"],
   [ROW, 'row 3: id "007" is also in row 2'],
 ])("names the fault in %s", (row, expectedMessage) => {
-  expect(() => parse(HEADER, ROW, row)).toThrow(`dealers.csv, ${expectedMessage}`);
+  expect(() => parseLines(HEADER, ROW, row)).toThrow(`dealers.csv, ${expectedMessage}`);
 });
 
 it("names the missing columns", () => {
-  expect(() => parse("id,name,lat,lon,phone")).toThrow("lacks these columns: email, address");
+  expect(() => parseLines("id,name,lat,lon,phone")).toThrow("lacks these columns: email, address");
 });

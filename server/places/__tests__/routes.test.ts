@@ -7,7 +7,7 @@ const SWISS_LINDAU = buildPlace("Lindau", { id: "2", region: "Zurich", countryCo
 
 describeApi("GET /places", (api) => {
   const storePlaces = (...places) => api.repositories.places.importBatches([places], "merge");
-  const search = async (query) =>
+  const searchPlaces = async (query) =>
     (await api.request("GET", `/places?${new URLSearchParams({ query })}`)).body;
 
   it.each([
@@ -26,13 +26,13 @@ describeApi("GET /places", (api) => {
   ])("finds %s once for %s", async (name, query) => {
     await storePlaces(buildPlace(name), buildPlace("Konstanz"));
 
-    expect(await search(query)).toMatchObject([{ name }]);
+    expect(await searchPlaces(query)).toMatchObject([{ name }]);
   });
 
   it("lists namesakes most populous first, with region and country", async () => {
     await storePlaces(SWISS_LINDAU, GERMAN_LINDAU);
 
-    expect(await search("lind")).toMatchObject([
+    expect(await searchPlaces("lind")).toMatchObject([
       { region: "Bavaria", country: "Germany" },
       { region: "Zurich", country: "Switzerland" },
     ]);
@@ -43,7 +43,7 @@ describeApi("GET /places", (api) => {
     async (query) => {
       await storePlaces(SWISS_LINDAU, GERMAN_LINDAU);
 
-      expect(await search(query)).toMatchObject([{ countryCode: "CH" }]);
+      expect(await searchPlaces(query)).toMatchObject([{ countryCode: "CH" }]);
     },
   );
 
@@ -53,13 +53,13 @@ describeApi("GET /places", (api) => {
     );
     await storePlaces(buildPlace("Au"), ...cities);
 
-    expect((await search("au")).at(-1).name).toBe("Au");
+    expect((await searchPlaces("au")).at(-1).name).toBe("Au");
   });
 
   it("finds a place by its name in another language", async () => {
     await storePlaces(buildPlace("Munich", { alternateNames: ["München"] }));
 
-    expect(await search("muenchen")).toMatchObject([{ name: "Munich" }]);
+    expect(await searchPlaces("muenchen")).toMatchObject([{ name: "Munich" }]);
   });
 
   it("forgets the earlier name of a renamed place", async () => {
@@ -67,16 +67,16 @@ describeApi("GET /places", (api) => {
 
     await storePlaces(buildPlace("Friedrichshafen", { id: "1" }));
 
-    expect(await search("buch")).toEqual([]);
+    expect(await searchPlaces("buch")).toEqual([]);
   });
 
   it.each(["%", "_", "K%z"])("does not treat %s as a wildcard", async (query) => {
     await storePlaces(buildPlace("Konstanz"));
 
-    expect(await search(query)).toEqual([]);
+    expect(await searchPlaces(query)).toEqual([]);
   });
 
   it.each(["", "\0", "a".repeat(201)])("refuses invalid query %#", async (query) => {
-    expect(await search(query)).toMatchObject({ code: "invalid_input" });
+    expect(await searchPlaces(query)).toMatchObject({ code: "invalid_input" });
   });
 });

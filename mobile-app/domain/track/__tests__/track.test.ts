@@ -15,35 +15,35 @@ function buildPositions(fromS: number, toS: number, offsetKm = 0) {
   }));
 }
 
-const record = (...batches: ReturnType<typeof buildPositions>[]) =>
+const recordTrack = (...batches: ReturnType<typeof buildPositions>[]) =>
   batches.reduce(appendPositions, EMPTY_TRACK);
 
 describe("appendPositions", () => {
   it("thins a track across the 180° meridian without changing its length", () => {
-    const { points } = record(buildPositions(0, 337));
+    const { points } = recordTrack(buildPositions(0, 337));
     expect(points).toHaveLength(25);
     expect(getPathLengthKm(points)).toBeCloseTo(1.008, 2);
   });
 
   it("ignores repeats and order within a batch", () => {
-    expect(record(buildPositions(0, 60), buildPositions(30, 90).reverse())).toEqual(
-      record(buildPositions(0, 90)),
+    expect(recordTrack(buildPositions(0, 60), buildPositions(30, 90).reverse())).toEqual(
+      recordTrack(buildPositions(0, 90)),
     );
   });
 
   it("drops an outlier", () => {
-    expect(record(buildPositions(0, 30), buildPositions(30, 31, 2), buildPositions(31, 60))).toEqual(
-      record(buildPositions(0, 60)),
+    expect(recordTrack(buildPositions(0, 30), buildPositions(30, 31, 2), buildPositions(31, 60))).toEqual(
+      recordTrack(buildPositions(0, 60)),
     );
   });
 
   it("recovers after a real jump and marks it", () => {
-    const { points } = record(buildPositions(0, 30), buildPositions(30, 60, 2));
+    const { points } = recordTrack(buildPositions(0, 30), buildPositions(30, 60, 2));
     expect(splitAtGaps(points).map((segment) => segment.isGap)).toEqual([false, true, false]);
   });
 
   it("ignores an inaccurate position", () => {
-    expect(record(buildPositions(0, 1).map((position) => ({ ...position, accuracyM: 500 })))).toBe(
+    expect(recordTrack(buildPositions(0, 1).map((position) => ({ ...position, accuracyM: 500 })))).toBe(
       EMPTY_TRACK,
     );
   });

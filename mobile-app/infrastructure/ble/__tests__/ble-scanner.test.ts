@@ -13,12 +13,12 @@ async function createScanningFixture() {
   const onError = jest.fn();
   const stopScan = fixture.client.scan(onModule, onError);
   await flushPromises();
-  const advertise = (fields: object) =>
+  const advertiseDevice = (fields: object) =>
     fixture.scanResults.emit([
       null,
       { id: BLE_ID, name: null, localName: "Leeway Link 4F2A", rssi: -60, ...fields },
     ]);
-  return { ...fixture, onModule, onError, stopScan, advertise };
+  return { ...fixture, onModule, onError, stopScan, advertiseDevice };
 }
 
 beforeEach(resetMocks);
@@ -35,17 +35,17 @@ describe("scan", () => {
   });
 
   it("reports a module again only when its signal changes", async () => {
-    const { advertise, onModule } = await createScanningFixture();
+    const { advertiseDevice, onModule } = await createScanningFixture();
 
-    for (const rssi of [-60, -60, -62, 127, null, -75]) advertise({ rssi });
+    for (const rssi of [-60, -60, -62, 127, null, -75]) advertiseDevice({ rssi });
 
     expect(onModule.mock.calls.map(([module]) => module.rssiDbm)).toEqual([-60, -75]);
   });
 
   it("uses a default name until the module advertises its own", async () => {
-    const { advertise, onModule } = await createScanningFixture();
+    const { advertiseDevice, onModule } = await createScanningFixture();
 
-    for (const localName of [null, "Leeway Link 4F2A", null]) advertise({ localName });
+    for (const localName of [null, "Leeway Link 4F2A", null]) advertiseDevice({ localName });
 
     expect(onModule.mock.calls.map(([module]) => module.name)).toEqual(["Leeway Link", "Leeway Link 4F2A"]);
   });

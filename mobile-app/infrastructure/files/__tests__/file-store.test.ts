@@ -10,7 +10,7 @@ function createStore(fetch: FetchFunction = jest.fn()) {
 
 /** Serves one chunk every 6 s, and then does what `readEnd` does. */
 function serveChunks(chunks: number[][], readEnd = async () => ({ done: true })) {
-  async function read() {
+  async function readChunk() {
     const chunk = chunks.shift();
     if (!chunk) return readEnd();
     await new Promise((resolve) => setTimeout(resolve, 6_000));
@@ -19,7 +19,7 @@ function serveChunks(chunks: number[][], readEnd = async () => ({ done: true }))
   const response = {
     ok: true,
     headers: new Headers({ "Content-Length": "3" }),
-    body: { getReader: () => ({ read }) },
+    body: { getReader: () => ({ read: readChunk }) },
   };
   return jest.fn().mockResolvedValue(response);
 }
