@@ -24,7 +24,7 @@ export function createSessionApi(
   getToken: () => string | undefined,
   reportUnauthorized: () => void,
 ): SessionApi {
-  async function send(request: Omit<ApiRequest, "token">): Promise<ApiResponse> {
+  async function sendRequest(request: Omit<ApiRequest, "token">): Promise<ApiResponse> {
     const token = getToken();
     // The outcome of an earlier session's request must not reach the next user's data.
     const hasSessionEnded = (): boolean => token !== undefined && token !== getToken();
@@ -41,10 +41,11 @@ export function createSessionApi(
   }
 
   return {
-    send,
+    send: sendRequest,
     reportUnauthorized,
-    get: async (path, schema) => parseResponse(await send({ method: "GET", path }), schema),
-    post: async (path, body, schema) => parseResponse(await send({ method: "POST", path, body }), schema),
+    get: async (path, schema) => parseResponse(await sendRequest({ method: "GET", path }), schema),
+    post: async (path, body, schema) =>
+      parseResponse(await sendRequest({ method: "POST", path, body }), schema),
     describeDownload(path) {
       const token = getToken();
       const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};

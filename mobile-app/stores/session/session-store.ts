@@ -8,10 +8,10 @@ import type { ReadableStore } from "@/stores/readable-store";
 import { createSessionApi, type SessionApi } from "@/stores/session/session-api";
 import { createTokenRevocation } from "@/stores/session/token-revocation";
 import {
+  copyNamespace,
   deleteNamespace,
   GUEST_NAMESPACE,
   getUserNamespace,
-  moveNamespace,
 } from "@/stores/storage/namespaces";
 import type { StorageScope } from "@/stores/storage/storage-scope";
 import type { WriteQueue } from "@/stores/storage/write-queue";
@@ -67,7 +67,7 @@ export function createSessionStore(
 
   async function clearToken(): Promise<void> {
     token = undefined;
-    // A token that stays behind is never read, and `restore` tries to delete it again.
+    // A token that stays behind is never read, and `restoreSession` tries to delete it again.
     await secrets.delete(TOKEN_KEY).catch(() => {});
   }
 
@@ -88,7 +88,7 @@ export function createSessionStore(
     }
   }
 
-  async function restore(): Promise<void> {
+  async function restoreSession(): Promise<void> {
     if (state.getState().status === "signedIn") await restoreToken();
     // The iOS keychain outlives a reinstallation.
     else void clearToken();
@@ -102,17 +102,20 @@ export function createSessionStore(
     signOutEvents.emit();
   }
 
-  async function start({ token: newToken, user }: Session): Promise<void> {
+  async function startSession({ token: newToken, user }: Session): Promise<void> {
     await secrets.write(TOKEN_KEY, newToken);
     const namespace = getUserNamespace(user.id);
+    let guestKeys: string[] = [];
     if (userStorage.getState().namespace !== namespace) {
       // After a 401, another user can sign in while the previous user's data is open.
       if ("userId" in state.getState()) beginSignOut();
-      await moveNamespace(writeQueue, GUEST_NAMESPACE, namespace);
+      guestKeys = await copyNamespace(writeQueue, GUEST_NAMESPACE, namespace);
       await userStorage.open(namespace);
     }
     token = newToken;
     state.set({ status: "signedIn", userId: user.id, email: user.email });
+    // In the session's batch, so that an app that is killed earlier restarts as the guest with the guest's data.
+    for (const key of guestKeys) writeQueue.enqueue(key, null);
     startEvents.emit(user);
   }
 
@@ -128,14 +131,15 @@ export function createSessionStore(
     ...state,
     api,
     isAuthenticated: () => token !== undefined && state.getState().status === "signedIn",
-    restore,
-    start,
+    restore: restoreSession,
+    start: startSession,
     onStart: startEvents.subscribe,
     onSignOut: signOutEvents.subscribe,
     continueAsGuest: () => state.set({ status: "guest" }),
     requestCode: async (email) =>
       void (await api.send({ method: "POST", path: "/auth/code", body: { email } })),
-    verifyCode: async (email, code) => start(await api.post("/auth/verify", { email, code }, sessionSchema)),
+    verifyCode: async (email, code) =>
+      startSession(await api.post("/auth/verify", { email, code }, sessionSchema)),
     async signOut() {
       if (token) await revocation.add(token);
       beginSignOut();

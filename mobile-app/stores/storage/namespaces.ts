@@ -7,11 +7,11 @@ export function getUserNamespace(userId: string): string {
   return `user-${userId}`;
 }
 
-export async function moveNamespace(writeQueue: WriteQueue, from: string, to: string): Promise<void> {
-  for (const [key, text] of await writeQueue.readEntries(`${from}/`)) {
-    writeQueue.enqueue(to + key.slice(from.length), text);
-    writeQueue.enqueue(key, null);
-  }
+/** Resolves to the keys of the originals. */
+export async function copyNamespace(writeQueue: WriteQueue, from: string, to: string): Promise<string[]> {
+  const entries = await writeQueue.readEntries(`${from}/`);
+  for (const [key, text] of entries) writeQueue.enqueue(to + key.slice(from.length), text);
+  return [...entries.keys()];
 }
 
 export async function deleteNamespace(writeQueue: WriteQueue, namespace: string): Promise<void> {

@@ -159,10 +159,10 @@ it.each(["read", "write", "delete"])("signs out when the keychain rejects each %
 });
 
 it("launches without an unhandled rejection when the keychain is unavailable", async () => {
-  const reject = () => Promise.reject(new Error("keychain unavailable"));
+  const rejectAccess = () => Promise.reject(new Error("keychain unavailable"));
 
   const { stores } = await launchPhone({
-    ports: { secrets: { read: reject, write: reject, delete: reject } },
+    ports: { secrets: { read: rejectAccess, write: rejectAccess, delete: rejectAccess } },
   });
   await vi.advanceTimersByTimeAsync(1);
 
@@ -188,4 +188,18 @@ it("removes an expired user's synced data when another user signs in", async () 
   await phone.stores.writeQueue.flush();
 
   expect([...phone.storage.entries.values()].join()).not.toContain("AB12CD34");
+});
+
+it("restarts with the guest's data when the app is killed before the session is stored", async () => {
+  const phone = await launchPhone();
+  phone.stores.session.continueAsGuest();
+  phone.stores.products.add("Leeway 6", "AB12CD34");
+  let storedEntries: Map<string, string>;
+  phone.stores.userStorage.subscribe(() => {
+    storedEntries = new Map(phone.storage.entries);
+  });
+
+  await phone.signIn();
+
+  expect(listSerials(await launchPhone({ storedEntries }))).toEqual(["AB12CD34"]);
 });
