@@ -63,7 +63,7 @@ export function createImageStore(
     return image;
   }
 
-  async function load(release: FirmwareRelease, options: DownloadOptions = {}): Promise<Uint8Array> {
+  async function loadImage(release: FirmwareRelease, options: DownloadOptions = {}): Promise<Uint8Array> {
     const path = getImagePath(release.id);
     const isSameUser = (): boolean => path === getImagePath(release.id);
     try {
@@ -97,5 +97,5 @@ export function createImageStore(
   releases.onRefresh(deleteObsoleteImages);
   connection.onModuleInfo(deleteObsoleteImages);
 
-  return { ...savedIds, load };
+  return { ...savedIds, load: loadImage };
 }

@@ -17,26 +17,28 @@ export interface JobStore extends ReadableStore<ReadonlyMap<string, FirmwareJob>
   removeFinished(productId: string): void;
 }
 
-export function createJobStore({ userStorage, connection }: CoreStores): JobStore {
+export function createJobStore({ userStorage, products, connection }: CoreStores): JobStore {
   const jobs = userStorage.createCollection("firmware-jobs", firmwareJobSchema);
 
-  function dispatch({ id, productId }: FirmwareJob, event: JobEvent): void {
+  function dispatchEvent({ id, productId }: FirmwareJob, event: JobEvent): void {
     const currentJob = jobs.getState().get(productId);
     if (currentJob?.id === id) jobs.put(productId, applyJobEvent(currentJob, event));
   }
 
   // A job that has just been loaded from storage is not running.
   userStorage.subscribe(() => {
-    for (const job of jobs.getState().values()) dispatch(job, { type: "failed", failure: "interrupted" });
+    for (const job of jobs.getState().values())
+      dispatchEvent(job, { type: "failed", failure: "interrupted" });
   });
+  products.onDeletion((isDeleted) => jobs.removeWhere((job) => isDeleted(job.productId)));
   connection.onModuleInfo(({ productId, info }) => {
     const job = jobs.getState().get(productId);
-    if (job) dispatch(job, { type: "versionsRead", info });
+    if (job) dispatchEvent(job, { type: "versionsRead", info });
   });
 
   return {
     ...jobs,
-    dispatch,
+    dispatch: dispatchEvent,
     add: (job) => jobs.put(job.productId, job),
     removeFinished(productId) {
       const state = jobs.getState().get(productId)?.state;

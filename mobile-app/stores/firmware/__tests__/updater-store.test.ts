@@ -43,6 +43,15 @@ it("keeps the old version after a failure at any chunk, and succeeds on retry", 
   );
 }, 30_000);
 
+it("deletes a job with its outboard", async () => {
+  const phone = await launchReadyPhone();
+  await startUpdate(phone);
+
+  phone.stores.products.remove(getOutboard(phone).id);
+
+  expect(phone.stores.firmwareJobs.getState().size).toBe(0);
+});
+
 describe("starting", () => {
   it("creates no job while a precondition is unmet", async () => {
     const phone = await launchReadyPhone();
