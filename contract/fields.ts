@@ -14,7 +14,8 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): z
   return requiredMessage ? schema.min(1, requiredMessage) : schema;
 }
 
-export const idSchema = z.uuid();
+/** In lower case, as PostgreSQL returns it. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** An ISO 8601 instant in UTC, from 1970 on. */

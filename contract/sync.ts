@@ -13,6 +13,15 @@ export interface SyncedCollectionDefinition<T extends SyncedRecord> {
   limitMessage: string;
 }
 
+/** RFC 3229: a list request with an outdated ETag and `A-IM: changes` gets only the changes, with status 226. */
+export const LIST_CHANGES = { manipulation: "changes", status: 226 } as const;
+
+export function createListChangesSchema<T>(
+  recordSchema: z.ZodType<T>,
+): z.ZodType<{ records: T[]; deletedIds: string[] }> {
+  return z.object({ records: recordSchema.array(), deletedIds: idSchema.array() });
+}
+
 /** The `updatedAt` of a new write. It is later than `previous` even if the clock moved backwards. */
 export function getNextTimestamp(previous?: string): string {
   return new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();

@@ -1,4 +1,5 @@
 import {
+  type AccountPatch,
   type AccountSettings,
   accountPatchSchema,
   accountSettingsSchema,
@@ -12,6 +13,7 @@ import { parseUserInput } from "@/domain/user-input-error";
 import { t } from "@/i18n";
 import type { ReadableStore } from "@/stores/readable-store";
 import type { SessionStore } from "@/stores/session/session-store";
+import type { OutboxWrite } from "@/stores/sync/outbox";
 import type { SyncDependencies } from "@/stores/sync/replica";
 
 const ACCOUNT_PATH = "/account";
@@ -22,6 +24,16 @@ const storedAccountSchema = accountSettingsSchema.extend({ updatedAt: timestampS
 export interface AccountStore extends ReadableStore<AccountSettings> {
   /** Throws `UserInputError` for an invalid value. */
   update(settings: Partial<AccountSettings>): void;
+}
+
+function buildPatch(body: AccountPatch): OutboxWrite {
+  return {
+    method: "PATCH",
+    path: ACCOUNT_PATH,
+    recordPath: ACCOUNT_PATH,
+    label: t("sync.settingsLabel"),
+    body,
+  };
 }
 
 export function createAccountStore(
@@ -41,23 +53,13 @@ export function createAccountStore(
       .map((entry) => entry.body);
   }
 
-  function enqueuePatch(body: Record<string, unknown>): void {
-    sync.enqueue({
-      method: "PATCH",
-      path: ACCOUNT_PATH,
-      recordPath: ACCOUNT_PATH,
-      label: t("sync.settingsLabel"),
-      body,
-    });
-  }
-
-  function update(settings: Partial<AccountSettings>): void {
+  function updateSettings(settings: Partial<AccountSettings>): void {
     const patch = parseUserInput(accountPatchSchema, {
       ...settings,
       updatedAt: getNextTimestamp(account.getState().updatedAt),
     });
     account.set({ ...account.getState(), ...patch });
-    enqueuePatch(patch);
+    sync.enqueue(buildPatch(patch));
   }
 
   function mergeUser(user: User): void {
@@ -68,16 +70,14 @@ export function createAccountStore(
     const { units } = account.getState();
     mergeUser(user);
     // The server does not know the phone's region, so a new account takes its units from the phone.
-    if (user.updatedAt === user.createdAt && units !== user.units) update({ units });
+    if (user.updatedAt === user.createdAt && units !== user.units) updateSettings({ units });
   });
 
   sync.register({
     refresh: async (api) => mergeUser(await api.get(ACCOUNT_PATH, userSchema)),
     clearSynced: account.reset,
-    requeue() {
-      if (account.getState().updatedAt) enqueuePatch(account.getState());
-    },
+    listWrites: () => (account.getState().updatedAt ? [buildPatch(account.getState())] : []),
   });
 
-  return { ...account, update };
+  return { ...account, update: updateSettings };
 }

@@ -15,6 +15,7 @@ import { createEmitter } from "@/domain/emitter";
 import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
 import { parseUserInput, UserInputError } from "@/domain/user-input-error";
 import type { ReadableStore } from "@/stores/readable-store";
+import type { OutboxWrite } from "@/stores/sync/outbox";
 import { createReplica, type DeletionTest, type SyncDependencies } from "@/stores/sync/replica";
 
 export type ProductsById = ReadonlyMap<string, Product>;
@@ -48,33 +49,24 @@ export function createProductStore(dependencies: SyncDependencies, createId: () 
     name: "products",
     schema: productSchema,
     isLazy: false,
-    enqueueRecord(product) {
-      enqueueAddition(product);
-      enqueuePatch(product, productPatchSchema.parse(product));
-    },
+    buildWrites: (product) => [
+      buildAddition(product),
+      buildPatch(product, productPatchSchema.parse(product)),
+    ],
   });
 
-  function describeRecord({ id, model, serial }: Product): {
-    path: string;
-    recordPath: string;
-    label: string;
-  } {
+  function describeRecord({ id, model, serial }: Product): Omit<OutboxWrite, "method"> {
     const recordPath = replica.getRecordPath(id);
     return { path: recordPath, recordPath, label: `${model} · ${serial}` };
   }
 
-  function enqueueAddition(product: Product): void {
+  function buildAddition(product: Product): OutboxWrite {
     const { id, model, serial } = product;
-    sync.enqueue({
-      ...describeRecord(product),
-      method: "POST",
-      path: "/products",
-      body: { id, model, serial },
-    });
+    return { ...describeRecord(product), method: "POST", path: "/products", body: { id, model, serial } };
   }
 
-  function enqueuePatch(product: Product, patch: ProductPatch): void {
-    sync.enqueue({ ...describeRecord(product), method: "PATCH", body: patch });
+  function buildPatch(product: Product, patch: ProductPatch): OutboxWrite {
+    return { ...describeRecord(product), method: "PATCH", body: patch };
   }
 
   return {
@@ -90,7 +82,7 @@ export function createProductStore(dependencies: SyncDependencies, createId: () 
         throw new UserInputError(DUPLICATE_SERIAL_MESSAGE);
       if (products.length >= LIMITS.products) throw new UserInputError(PRODUCT_LIMIT_MESSAGE);
       replica.put(product.id, product);
-      enqueueAddition(product);
+      sync.enqueue(buildAddition(product));
       addEvents.emit(product);
       return product;
     },
@@ -103,7 +95,7 @@ export function createProductStore(dependencies: SyncDependencies, createId: () 
       if (changedFields.length === 0) return;
       const patch = { ...Object.fromEntries(changedFields), updatedAt: getNextTimestamp(product.updatedAt) };
       replica.put(id, { ...product, ...patch });
-      enqueuePatch(product, patch);
+      sync.enqueue(buildPatch(product, patch));
     },
     remove(id) {
       const product = replica.getState().get(id);

@@ -4,6 +4,8 @@ import { prepareQuery } from "../database/prepared-query";
 import type { SessionRepository, SignInCodeRepository } from "./repository";
 import { sessions, signInCodes } from "./tables";
 
+export const SELECT_SESSION = `select user_id as "userId", last_used_at as "lastUsedAt" from sessions where token_hash = $1`;
+
 export function createPostgresSignInCodeRepository(database: Database): SignInCodeRepository {
   return {
     async save(code) {
@@ -36,7 +38,7 @@ export function createPostgresSessionRepository(database: Database): SessionRepo
   const selectSession = prepareQuery<{ userId: string; lastUsedAt: Date }>(
     database,
     "select_session",
-    `select user_id as "userId", last_used_at as "lastUsedAt" from sessions where token_hash = $1`,
+    SELECT_SESSION,
   );
 
   return {

@@ -9,6 +9,11 @@ export function getUnitVector({ lat, lon }: Coordinate): [x: number, y: number, 
   return [Math.cos(latRad) * Math.cos(lonRad), Math.cos(latRad) * Math.sin(lonRad), Math.sin(latRad)];
 }
 
+/** The straight distance between two unit vectors that lie `distanceKm` apart on the sphere. */
+export function getChordLength(distanceKm: number): number {
+  return 2 * Math.sin(distanceKm / EARTH_RADIUS_KM / 2);
+}
+
 export function getGreatCircleDistanceKm(from: Coordinate, to: Coordinate): number {
   const [fromX, fromY, fromZ] = getUnitVector(from);
   const [toX, toY, toZ] = getUnitVector(to);

@@ -16,14 +16,24 @@ export interface WriteContext {
   recordCount: number;
 }
 
+export interface RevisedRecord extends Pick<RecordVersion, "json"> {
+  id: string;
+  /** Of the record's last write. It increases with every write to the user's collection. */
+  revision: number;
+}
+
 export interface SyncedRecordRepository {
-  /** A value that changes with every write to the collection; undefined before the first one. */
-  findRevision(key: CollectionKey): Promise<string | undefined>;
-  listJson(key: CollectionKey): Promise<string[]>;
-  /** Stores the version that `decide` returns, or nothing for null. Writes to one collection are serialized. */
-  write(
-    key: CollectionKey,
-    id: string,
-    decide: (context: WriteContext) => RecordVersion | null,
-  ): Promise<void>;
+  /** Includes tombstones. */
+  list(key: CollectionKey, minRevision: number): Promise<RevisedRecord[]>;
+  /** Stores the version that `decide` returns under the next revision. A user's writes are serialized. */
+  write(key: CollectionKey, id: string, decide: (context: WriteContext) => RecordVersion): Promise<void>;
+}
+
+export function getLatestRevision(records: readonly RevisedRecord[]): number {
+  return records.reduce((latest, { revision }) => Math.max(latest, revision), 0);
+}
+
+/** Follows the clock, so that a database restored from a backup does not reuse a revision. */
+export function getNextRevision(latestRevision: number): number {
+  return Math.max(Date.now(), latestRevision + 1);
 }

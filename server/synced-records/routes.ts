@@ -1,5 +1,10 @@
 import { idParamsSchema, timestampSchema } from "@leeway/contract/fields";
-import type { SyncedCollectionDefinition, SyncedRecord } from "@leeway/contract/sync";
+import {
+  createListChangesSchema,
+  LIST_CHANGES,
+  type SyncedCollectionDefinition,
+  type SyncedRecord,
+} from "@leeway/contract/sync";
 import * as z from "zod";
 import { describeOwnerAccess } from "../auth/owner-access";
 import type { ApiDependencies } from "../dependencies";
@@ -11,6 +16,7 @@ import {
   ERROR_RESPONSES,
   type Router,
 } from "../http/router";
+import { createListResponse } from "./list-response";
 import { decideWrite } from "./write-rules";
 
 const WRITE_RESPONSES = {
@@ -34,18 +40,23 @@ export function createSyncedRecordRoutes(
       summary: `List the ${collection}`,
       responses: {
         200: describeJsonResponse(schema.array(), "All records, in no particular order, with an ETag"),
+        [LIST_CHANGES.status]: describeJsonResponse(
+          createListChangesSchema(schema),
+          `With "A-IM: ${LIST_CHANGES.manipulation}", the changes since the ETag in If-None-Match`,
+        ),
         304: { description: "Unchanged since the ETag in If-None-Match" },
         ...ERROR_RESPONSES,
       },
     },
-    async (context) => {
-      const key = { userId: context.var.userId, collection };
-      // The revision is read first: after a concurrent write the ETag is then outdated, never the list.
-      const etag = `W/"${(await syncedRecords.findRevision(key)) ?? "empty"}"`;
-      const headers = { etag, "content-type": "application/json", "cache-control": "no-store" };
-      if (context.req.header("if-none-match") === etag) return new Response(null, { status: 304, headers });
-      return new Response(`[${(await syncedRecords.listJson(key)).join(",")}]`, { headers });
-    },
+    (context) =>
+      createListResponse(
+        syncedRecords,
+        { userId: context.var.userId, collection },
+        {
+          etag: context.req.header("if-none-match"),
+          acceptsChanges: context.req.header("a-im") === LIST_CHANGES.manipulation,
+        },
+      ),
   );
 
   router.openapi(
@@ -60,7 +71,7 @@ export function createSyncedRecordRoutes(
     async (context) => {
       const { userId } = context.var;
       const record = context.req.valid("json");
-      if (record.id !== context.req.param("id")) {
+      if (record.id !== context.req.valid("param").id) {
         throw new ApiError(400, "invalid_input", "The id in the body differs from the id in the path.");
       }
       await syncedRecords.write({ userId, collection }, record.id, (writeContext) =>

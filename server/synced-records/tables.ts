@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { bigint, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "../account/tables";
 import { isoTimestamp } from "../database/columns";
 
@@ -13,21 +13,10 @@ export const syncedRecords = pgTable(
     updatedAt: isoTimestamp("updated_at").notNull(),
     // Text rather than jsonb, because lists return it without parsing.
     json: text(),
+    revision: bigint({ mode: "number" }).notNull().default(1),
   },
   (table) => [
     primaryKey({ columns: [table.collection, table.id] }),
-    index().on(table.userId, table.collection),
+    index().on(table.userId, table.collection, table.revision),
   ],
-);
-
-export const collectionRevisions = pgTable(
-  "collection_revisions",
-  {
-    userId: uuid("user_id")
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
-    collection: text().notNull(),
-    revision: uuid().notNull().defaultRandom(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.collection] })],
 );

@@ -14,14 +14,15 @@ interface Write {
   updatedAt: string | undefined;
 }
 
-/** Returns the version to store, or null when the stored one is at least as recent. */
+/** Returns the later version. A superseded write stores `current` again, so that the writer downloads it. */
 export function decideWrite(
   { maxCount, limitMessage }: SyncedCollectionDefinition<SyncedRecord>,
   { current, recordCount }: WriteContext,
   { userId, json, updatedAt = getNextTimestamp(current?.updatedAt) }: Write,
-): RecordVersion | null {
+): RecordVersion {
   if (current && current.userId !== userId) throw createNotFoundError();
-  if (current && !isLaterThan(updatedAt, current.updatedAt)) return null;
+  if (current && !isLaterThan(updatedAt, current.updatedAt))
+    return { updatedAt: current.updatedAt, json: current.json };
   const isAddition = json !== null && !current?.json;
   if (isAddition && recordCount >= maxCount) throw new ApiError(409, "limit_reached", limitMessage);
   return { updatedAt, json };

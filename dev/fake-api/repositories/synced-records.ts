@@ -1,29 +1,35 @@
-import { randomUUID } from "node:crypto";
-import type {
-  CollectionKey,
-  RecordVersion,
-  SyncedRecordRepository,
+import {
+  type CollectionKey,
+  getLatestRevision,
+  getNextRevision,
+  type RecordVersion,
+  type RevisedRecord,
+  type SyncedRecordRepository,
 } from "@leeway/server/synced-records/repository";
 import type { UserTable } from "./user-table";
 
 export function createMemorySyncedRecordRepository(userTable: UserTable): SyncedRecordRepository {
-  const records = userTable.createDependentTable<CollectionKey & RecordVersion>();
-  const revisions = userTable.createDependentTable<{ userId: string; revision: string }>();
+  const records = userTable.createDependentTable<CollectionKey & RecordVersion & RevisedRecord>();
 
-  function listJson({ userId, collection }: CollectionKey): string[] {
-    return [...records.values()]
-      .filter((record) => record.userId === userId && record.collection === collection)
-      .flatMap((record) => record.json ?? []);
+  function listRecords({ userId, collection }: CollectionKey): RevisedRecord[] {
+    return [...records.values()].filter(
+      (record) => record.userId === userId && record.collection === collection,
+    );
   }
 
   return {
-    findRevision: async ({ userId, collection }) => revisions.get(`${userId}/${collection}`)?.revision,
-    listJson: async (key) => listJson(key),
+    list: async (key, minRevision) => listRecords(key).filter(({ revision }) => revision >= minRevision),
     async write(key, id, decide) {
       const recordKey = `${key.collection}/${id}`;
-      const version = decide({ current: records.get(recordKey), recordCount: listJson(key).length });
-      if (version) records.set(recordKey, { ...key, ...version });
-      revisions.set(`${key.userId}/${key.collection}`, { userId: key.userId, revision: randomUUID() });
+      const ownRecords = listRecords(key);
+      const recordCount = ownRecords.filter(({ json }) => json !== null).length;
+      const version = decide({ current: records.get(recordKey), recordCount });
+      records.set(recordKey, {
+        ...key,
+        ...version,
+        id,
+        revision: getNextRevision(getLatestRevision(ownRecords)),
+      });
     },
   };
 }

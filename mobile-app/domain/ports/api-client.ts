@@ -3,7 +3,7 @@ export interface ApiRequest {
   path: string;
   body?: unknown;
   token?: string;
-  /** Sent as If-None-Match. */
+  /** Of the phone's copy of a list. The answer is then 304, or can hold only the changes. */
   etag?: string;
   /** For a large response: once its headers have arrived, this replaces the 10 s timeout. */
   bodyTimeoutMs?: number;

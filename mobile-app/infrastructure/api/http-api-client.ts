@@ -1,4 +1,5 @@
 import { errorBodySchema } from "@leeway/contract/errors";
+import { LIST_CHANGES } from "@leeway/contract/sync";
 import { RequestError } from "@/domain/api/request-error";
 import type { ApiClient, ApiRequest, ApiResponse } from "@/domain/ports/api-client";
 import { rejectOnAbort } from "@/infrastructure/reject-on-abort";
@@ -11,7 +12,7 @@ function buildHeaders({ body, token, etag }: ApiRequest): Record<string, string>
   return {
     ...(body !== undefined && { "content-type": "application/json" }),
     ...(token && { authorization: `Bearer ${token}` }),
-    ...(etag && { "if-none-match": etag }),
+    ...(etag && { "if-none-match": etag, "a-im": LIST_CHANGES.manipulation }),
   };
 }
 

@@ -52,7 +52,7 @@ export function createAccountDeletion(
     if (sentAtMs.getState() === timeMs) sentAtMs.reset();
   }
 
-  sync.register({ refresh: clearFailedDeletion, clearSynced: sentAtMs.reset, requeue() {} });
+  sync.register({ refresh: clearFailedDeletion, clearSynced: sentAtMs.reset, listWrites: () => [] });
   session.subscribe(({ status }) => {
     if (status === "signedIn" || status === "guest") store.setState({ isDeleted: false });
     const timeMs = sentAtMs.getState();

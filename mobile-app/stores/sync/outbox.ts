@@ -19,10 +19,12 @@ const outboxEntrySchema = z.object({
   refusalMessage: z.string().optional(),
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+export type OutboxWrite = Omit<OutboxEntry, "id" | "refusalMessage">;
 export type OutboxState = ReadonlyMap<string, OutboxEntry>;
 
 export interface Outbox extends ReadableStore<OutboxState> {
-  add(write: Omit<OutboxEntry, "id" | "refusalMessage">): void;
+  /** A PUT or a DELETE supersedes the queued writes to its record. */
+  add(writes: readonly OutboxWrite[]): void;
   /** Oldest first. */
   listEntries(): OutboxEntry[];
   remove(id: string): void;
@@ -49,10 +51,17 @@ export function createOutbox(userStorage: StorageScope): Outbox {
     return [...entries.getState().values()].sort((a, b) => (a.id < b.id ? -1 : 1));
   }
 
-  function removeRecordEntries(recordPath: string): void {
-    entries.replaceAll(
-      new Map([...entries.getState()].filter(([, entry]) => entry.recordPath !== recordPath)),
+  function addWrites(writes: readonly OutboxWrite[]): void {
+    const supersededPaths = new Set(
+      writes.filter(({ method }) => method === "PUT" || method === "DELETE").map((write) => write.recordPath),
     );
+    entries.removeWhere(({ recordPath }) => supersededPaths.has(recordPath));
+    const updatedEntries = new Map(entries.getState());
+    for (const write of writes) {
+      lastId = getNextTimestamp(lastId);
+      updatedEntries.set(lastId, { ...write, id: lastId });
+    }
+    entries.replaceAll(updatedEntries);
   }
 
   userStorage.subscribe(() => {
@@ -62,14 +71,8 @@ export function createOutbox(userStorage: StorageScope): Outbox {
   return {
     ...entries,
     listEntries,
-    removeRecordEntries,
-    add(write) {
-      const id = getNextTimestamp(lastId);
-      lastId = id;
-      // These two methods supersede every earlier write to the record.
-      if (write.method === "PUT" || write.method === "DELETE") removeRecordEntries(write.recordPath);
-      entries.put(id, { ...write, id });
-    },
+    add: addWrites,
+    removeRecordEntries: (recordPath) => entries.removeWhere((entry) => entry.recordPath === recordPath),
     setRefusal(id, refusalMessage) {
       const entry = entries.getState().get(id);
       if (entry) entries.put(id, { ...entry, refusalMessage });

@@ -1,7 +1,16 @@
+import { createEmitter } from "@/domain/emitter";
+import type { Listener, Unsubscribe } from "@/domain/ports/subscription";
+import { createTaskScheduler } from "@/domain/task-queue";
 import type { SessionApi } from "@/stores/session/session-api";
 import type { SessionStore } from "@/stores/session/session-store";
 import type { StorageScope } from "@/stores/storage/storage-scope";
-import { createOutbox, OUTBOX_NAME, type Outbox, type OutboxEntry } from "@/stores/sync/outbox";
+import {
+  createOutbox,
+  OUTBOX_NAME,
+  type Outbox,
+  type OutboxEntry,
+  type OutboxWrite,
+} from "@/stores/sync/outbox";
 import { pushOutbox } from "@/stores/sync/push-outbox";
 import type { SystemStatusStore } from "@/stores/system-status-store";
 
@@ -14,20 +23,22 @@ export interface SyncSource {
   refresh(api: SessionApi): Promise<void>;
   /** Deletes whatever has no write in the outbox. */
   clearSynced(): void;
-  /** Adds a write for everything held locally. */
-  requeue(): void;
+  /** The writes that would upload everything held locally. */
+  listWrites(): OutboxWrite[];
 }
 
 export interface SyncEngine {
   outbox: Outbox;
   register(source: SyncSource): void;
   /** Adds a write to the outbox and sends it as soon as possible. */
-  enqueue: Outbox["add"];
+  enqueue(write: OutboxWrite): void;
   /** Sends the outbox, then refreshes every source. Never rejects: a failure is retried later. */
   synchronize(): Promise<void>;
   retryRefused(entry: OutboxEntry): void;
   /** Drops the record's writes; the next refresh restores the server's version. */
   discardRefused(entry: OutboxEntry): void;
+  /** Fires when a write was discarded or unreadable, so that the phone's data can differ from the server's. */
+  onWriteDropped(listener: Listener<void>): Unsubscribe;
 }
 
 interface Dependencies {
@@ -39,8 +50,8 @@ interface Dependencies {
 export function createSyncEngine({ session, userStorage, systemStatus }: Dependencies): SyncEngine {
   const outbox = createOutbox(userStorage);
   const sources: SyncSource[] = [];
-  let lastRun = Promise.resolve();
-  let isRunScheduled = false;
+  const droppedWrites = createEmitter();
+  const { scheduleRun } = createTaskScheduler(runSync);
   let isRefreshDue = false;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -53,8 +64,7 @@ export function createSyncEngine({ session, userStorage, systemStatus }: Depende
 
   // Runs never overlap. A write that is made during a refresh therefore stays in the outbox until
   // the refresh ends, which keeps an outdated list from overwriting it.
-  async function runOnce(): Promise<void> {
-    isRunScheduled = false;
+  async function runSync(): Promise<void> {
     clearTimeout(retryTimer);
     if (!session.isAuthenticated() || !systemStatus.getState().isOnline) return;
     const shouldRefresh = isRefreshDue;
@@ -70,13 +80,7 @@ export function createSyncEngine({ session, userStorage, systemStatus }: Depende
     }
   }
 
-  function scheduleRun(): Promise<void> {
-    if (!isRunScheduled) lastRun = lastRun.then(runOnce);
-    isRunScheduled = true;
-    return lastRun;
-  }
-
-  function synchronize(): Promise<void> {
+  function synchronizeSources(): Promise<void> {
     isRefreshDue = true;
     return scheduleRun();
   }
@@ -84,21 +88,24 @@ export function createSyncEngine({ session, userStorage, systemStatus }: Depende
   userStorage.subscribe(({ unreadableKeys }) => {
     // Without its outbox entry, an unsent record would look deleted on the server. Writes are idempotent.
     const hasLostWrite = unreadableKeys.some((key) => key.startsWith(`${OUTBOX_NAME}/`));
-    if (hasLostWrite) for (const source of sources) source.requeue();
+    if (!hasLostWrite) return;
+    outbox.add(sources.flatMap((source) => source.listWrites()));
+    droppedWrites.emit();
   });
   session.onSignOut(() => {
     for (const source of sources) source.clearSynced();
   });
-  session.onStart(synchronize);
-  systemStatus.onOnline(synchronize);
-  systemStatus.onForeground(synchronize);
+  session.onStart(synchronizeSources);
+  systemStatus.onOnline(synchronizeSources);
+  systemStatus.onForeground(synchronizeSources);
 
   return {
     outbox,
-    synchronize,
+    synchronize: synchronizeSources,
+    onWriteDropped: droppedWrites.subscribe,
     register: (source) => void sources.push(source),
     enqueue(write) {
-      outbox.add(write);
+      outbox.add([write]);
       void scheduleRun();
     },
     retryRefused(entry) {
@@ -107,7 +114,8 @@ export function createSyncEngine({ session, userStorage, systemStatus }: Depende
     },
     discardRefused(entry) {
       outbox.removeRecordEntries(entry.recordPath);
-      void synchronize();
+      droppedWrites.emit();
+      void synchronizeSources();
     },
   };
 }

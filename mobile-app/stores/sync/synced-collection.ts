@@ -1,6 +1,7 @@
 import { getNextTimestamp, type SyncedCollectionDefinition, type SyncedRecord } from "@leeway/contract/sync";
 import { parseUserInput, UserInputError } from "@/domain/user-input-error";
 import type { ReadableStore } from "@/stores/readable-store";
+import type { OutboxWrite } from "@/stores/sync/outbox";
 import { createReplica, type SyncDependencies } from "@/stores/sync/replica";
 
 /** Validating more records than this would delay the first screen. */
@@ -25,12 +26,12 @@ export function createSyncedCollection<T extends SyncedRecord>(
     name,
     schema,
     isLazy: maxCount > MAX_EAGER_RECORD_COUNT,
-    enqueueRecord,
+    buildWrites: (record) => [buildPut(record)],
   });
 
-  function enqueueRecord(record: T): void {
+  function buildPut(record: T): OutboxWrite {
     const path = replica.getRecordPath(record.id);
-    sync.enqueue({ method: "PUT", path, recordPath: path, label: getLabel(record), body: record });
+    return { method: "PUT", path, recordPath: path, label: getLabel(record), body: record };
   }
 
   return {
@@ -40,7 +41,7 @@ export function createSyncedCollection<T extends SyncedRecord>(
       if (!previous && replica.getState().size >= maxCount) throw new UserInputError(limitMessage);
       const record = parseUserInput(schema, { ...fields, updatedAt: getNextTimestamp(previous?.updatedAt) });
       replica.put(record.id, record);
-      enqueueRecord(record);
+      sync.enqueue(buildPut(record));
       return record;
     },
     remove(id) {

@@ -109,5 +109,9 @@ it("stores a record and its outbox entry in one write", async () => {
   stores.trips.save(buildTrip());
   await stores.writeQueue.flush();
 
-  expect(writeEntries.mock.calls[0][0].map(([key]) => key.split("/")[1])).toEqual(["trips", "outbox"]);
+  expect(writeEntries.mock.calls[0][0].map(([key]) => key.split("/")[1])).toEqual([
+    "trips",
+    "list-versions",
+    "outbox",
+  ]);
 });
