@@ -40,13 +40,21 @@ it("acceptance check 5: 5 s without a frame dim the gauges and read Disconnected
   expect(screen.getByLabelText("Power, 2.0 kW")).toHaveStyle({ opacity: 0.85 });
 });
 
-it("keeps the last range as stale and shows no runtime at throttle 0", async () => {
+it("keeps the last range as stale at throttle 0", async () => {
   const { simulator } = await renderConnectedApp(CRUISING);
 
   simulator.overrideFrame({ ...CRUISING, thr: 0, kw: 0, sog: 0 });
   await advanceTimers(1_000);
 
   expect(screen.getByLabelText("Range, 20 km, Stale")).toBeOnTheScreen();
+});
+
+it("shows no runtime at throttle 0", async () => {
+  const { simulator } = await renderConnectedApp(CRUISING);
+
+  simulator.overrideFrame({ ...CRUISING, thr: 0, kw: 0, sog: 0 });
+  await advanceTimers(1_000);
+
   expect(screen.getByLabelText("Runtime, —")).toBeOnTheScreen();
 });
 
@@ -88,6 +96,12 @@ it("keeps the screen awake only while it shows a connected outboard", async () =
   await navigate("Alarms");
 
   expect(device.screenLockTags.size).toBe(0);
+});
+
+it("speaks the connection status with the outboard's name", async () => {
+  await renderConnectedApp(CRUISING);
+
+  expect(screen.getByRole("button", { name: "Leeway 11, Connected, Switch outboard" })).toBeOnTheScreen();
 });
 
 it("switches to the night theme with one tap", async () => {

@@ -1,3 +1,4 @@
+import { SIMULATED_MODULES } from "../../fakes/module-simulator/simulated-modules";
 import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 async function driveBoat(app: AppDriver, throttlePct: number, minuteCount: number): Promise<void> {
@@ -53,6 +54,14 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "dashboard-long-alarm",
+    async prepare(app) {
+      await app.connect();
+      await app.page.evaluate(() => ["M23", "L60", "C70"].map(preview.simulator.raiseAlarm));
+      await app.waitForText("+2 more");
+    },
+  },
+  {
     name: "dashboard-large-numbers",
     async prepare(app) {
       await app.connect();
@@ -102,6 +111,10 @@ export const STATES: ScreenshotState[] = [
     name: "dashboard-switch-outboard",
     async prepare(app) {
       await app.connect();
+      await app.page.evaluate((module) => {
+        const { products, connection } = preview.stores;
+        return connection.pair(products.add("Leeway 6", "LW06C1D2E3F4").id, module, module.code);
+      }, SIMULATED_MODULES[1]);
       await app.press("Switch outboard");
     },
   },

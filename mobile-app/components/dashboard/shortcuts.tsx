@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Icon, RADIUS, SPACE, Touchable, useColors } from "@/design-system";
 import { t } from "@/i18n";
 
@@ -11,8 +11,8 @@ const SHORTCUTS = [
   { route: "Gauges", icon: "show-chart" },
 ] as const;
 
-/** In points. Fits the longest label; a narrower row wraps. */
-const MIN_SHORTCUT_WIDTH = 60;
+/** In points, with its gap. Fits the longest label. */
+const MIN_SHORTCUT_WIDTH = 65;
 
 interface ShortcutsProps {
   hasCharts?: boolean;
@@ -21,13 +21,17 @@ interface ShortcutsProps {
 
 export function Shortcuts({ hasCharts = false, onOpen }: ShortcutsProps): ReactElement {
   const colors = useColors();
+  const rowWidth = useWindowDimensions().width - 2 * SPACE.margin;
+  const shortcuts = SHORTCUTS.filter(({ route }) => hasCharts || route !== "Gauges");
+  // A row that must wrap breaks after three, so that no shortcut stands alone.
+  const flexBasis = rowWidth >= shortcuts.length * MIN_SHORTCUT_WIDTH ? 0 : "30%";
   return (
     <View style={styles.row}>
-      {SHORTCUTS.filter(({ route }) => hasCharts || route !== "Gauges").map(({ route, icon }) => (
+      {shortcuts.map(({ route, icon }) => (
         <Touchable
           key={route}
           onPress={() => onOpen(route)}
-          style={[styles.shortcut, { backgroundColor: colors.card }]}
+          style={[styles.shortcut, { flexBasis, backgroundColor: colors.card }]}
         >
           <Icon name={icon} />
           <AppText
@@ -50,7 +54,6 @@ const styles = StyleSheet.create({
   label: { fontSize: 12 },
   shortcut: {
     flexGrow: 1,
-    flexBasis: MIN_SHORTCUT_WIDTH,
     alignItems: "center",
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.control,

@@ -1,23 +1,19 @@
 import type { Product } from "@leeway/contract/products";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { Sheet } from "@/components/common/sheet";
+import { ConnectionPill, ConnectionSubtitle } from "@/components/dashboard/connection-status";
 import { OutboardChoice } from "@/components/products/outboard-choice";
 import { useStores } from "@/composition/app-context";
-import { AppText, Icon, ListRow, Pill, SPACE, Touchable } from "@/design-system";
+import { AppText, Icon, ListRow, SPACE, Touchable } from "@/design-system";
 import { t } from "@/i18n";
 import { NightButton } from "@/screens/dashboard/night-button";
 
-function ConnectionPill(): ReactElement {
-  const status = useStore(useStores().connection, (state) => state.status);
-  if (status === "connected")
-    return <Pill isRaised icon="bluetooth-connected" tone="energy" label={t("dashboard.status.connected")} />;
-  if (status === "connecting")
-    return <Pill isRaised icon="bluetooth-searching" tone="water" label={t("dashboard.status.connecting")} />;
-  return <Pill isRaised icon="bluetooth-disabled" tone="danger" label={t("dashboard.status.disconnected")} />;
-}
+/** In points at the default text size. Fits the model, the longest status pill and the night button. */
+const SINGLE_ROW_WIDTH = 390;
+const EXPAND_ICON_SIZE = 22;
 
 function OutboardSheet({ onClose }: { onClose(): void }): ReactElement {
   const navigation = useNavigation();
@@ -44,20 +40,29 @@ function OutboardSheet({ onClose }: { onClose(): void }): ReactElement {
 }
 
 export function OutboardHeader({ outboard }: { outboard: Product }): ReactElement {
-  const hasSeveral = useStore(useStores().pairings, ({ pairedOutboards }) => pairedOutboards.length > 1);
+  const { pairings, connection } = useStores();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSeveral = useStore(pairings, ({ pairedOutboards }) => pairedOutboards.length > 1);
+  const status = useStore(connection, (state) =>
+    state.status === "connected" || state.status === "connecting" ? state.status : "disconnected",
+  );
   const [isChoosing, setIsChoosing] = useState(false);
+  const hasPill = width / fontScale >= SINGLE_ROW_WIDTH + (hasSeveral ? EXPAND_ICON_SIZE : 0);
   return (
     <>
       <View style={styles.identity}>
         <Touchable
-          aria-label={`${outboard.model}, ${t("dashboard.switchOutboard")}`}
+          aria-label={`${outboard.model}, ${t(`dashboard.status.${status}`)}, ${t("dashboard.switchOutboard")}`}
           onPress={() => setIsChoosing(true)}
-          style={styles.title}
+          style={styles.switcher}
         >
-          <AppText variant="title">{outboard.model}</AppText>
-          {hasSeveral && <Icon name="expand-more" />}
+          <View style={styles.title}>
+            <AppText variant={hasPill ? "title" : "heading"}>{outboard.model}</AppText>
+            {hasSeveral && <Icon name="expand-more" size={EXPAND_ICON_SIZE} />}
+          </View>
+          {!hasPill && <ConnectionSubtitle status={status} />}
         </Touchable>
-        <ConnectionPill />
+        {hasPill && <ConnectionPill status={status} />}
       </View>
       <NightButton />
       {isChoosing && <OutboardSheet onClose={() => setIsChoosing(false)} />}
@@ -74,5 +79,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACE.xs,
   },
+  switcher: { justifyContent: "center" },
   title: { flexDirection: "row", alignItems: "center" },
 });
