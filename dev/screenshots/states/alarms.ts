@@ -51,6 +51,16 @@ export const STATES: ScreenshotState[] = [
       await app.navigate("AlarmDetail", { eventId: "deleted" });
     },
   },
+  {
+    name: "alarms-detail-cleared",
+    async prepare(app) {
+      await app.connect();
+      await raiseAlarms(app, ["M23"]);
+      await raiseAlarms(app, []);
+      await app.navigate("Alarms");
+      await app.press("Temperature sensor has failed");
+    },
+  },
   createDetailState("alarms-detail-critical", "M21", "Motor is too hot"),
   createDetailState("alarms-detail-unknown", "X99", "Unrecognised alarm"),
 ];

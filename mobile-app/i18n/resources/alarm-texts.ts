@@ -84,7 +84,7 @@ export const alarmTexts = {
   },
   M21: {
     title: "Motor is too hot",
-    hint: "slow down and let it cool",
+    hint: "slow down to cool it",
     explanation:
       "The outboard has reduced its power to protect the motor. Weed on the propeller or a long run at full throttle can cause this.",
     actions: [
