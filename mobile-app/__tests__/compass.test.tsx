@@ -45,13 +45,20 @@ it("keeps the chosen north reference after a restart", async () => {
   expect(screen.getByRole("radio", { name: "True" })).toBeChecked();
 });
 
-it("stays magnetic and explains why when there is no position", async () => {
+it("explains that the true heading needs a position", async () => {
+  await openCompass("denied");
+
+  await press("True");
+
+  expect(screen.getByText("True heading needs your position")).toBeOnTheScreen();
+});
+
+it("stays magnetic when there is no position", async () => {
   const { turnTo } = await openCompass("denied");
   await turnTo(90);
 
   await press("True");
 
-  expect(screen.getByText("True heading needs your position")).toBeOnTheScreen();
   expect(screen.getByLabelText("Heading 90 degrees, east, Magnetic")).toBeOnTheScreen();
 });
 

@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
   },
   lubberMark: { position: "absolute", top: -SPACE.m },
   readout: { alignItems: "center" },
-  caption: { textAlign: "center" },
+  caption: { fontSize: 13, lineHeight: 18, textAlign: "center" },
 });

@@ -15,12 +15,12 @@ export const compass = {
   needsPosition: {
     title: "True heading needs your position",
     undetermined: "Showing magnetic. Tap to allow location.",
-    denied: "Showing magnetic. Tap to turn on location in the settings.",
+    denied: "Showing magnetic. Allow location in the settings.",
     granted: "Showing magnetic until your phone finds it.",
   },
   unavailable: {
     title: "No compass on this phone",
-    message: "This phone has no magnetic sensor. The map still shows where you are.",
+    message: "It has no magnetic sensor. The map still shows where you are.",
   },
   points: {
     N: { short: "N", long: "north" },
