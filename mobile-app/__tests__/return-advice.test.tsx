@@ -49,6 +49,12 @@ describe("the Dashboard card", () => {
     expect(screen.getByText(/^\d+\.\d km back · turn around within 1[01] min$/)).toBeOnTheScreen();
   });
 
+  it("keeps a number and its unit on one line", async () => {
+    await renderDownstream();
+
+    expect(screen.getByText(/turn around within/).props.children).toMatch(/\d\u00a0km.*\d\u00a0min$/);
+  });
+
   it("vibrates once for an escalation", async () => {
     const phone = await renderDownstream();
 
@@ -156,12 +162,19 @@ describe("the Dashboard card", () => {
     expect(screen.getByText(/km back · turn around within 1[01] min$/)).toBeOnTheScreen();
   });
 
-  it("opens the reasoning, which names the current", async () => {
+  it("opens the reasoning, which names the route", async () => {
     await renderDownstream();
 
     await press("Enough to get back");
 
     expect(screen.getByText(/km along your track$/)).toBeOnTheScreen();
+  });
+
+  it("opens the reasoning, which names the current", async () => {
+    await renderDownstream();
+
+    await press("Enough to get back");
+
     expect(screen.getByText(/km\/h against you$/)).toBeOnTheScreen();
   });
 });

@@ -4,10 +4,19 @@ import type { AppDriver, ScreenshotState } from "../screenshot-state";
 
 async function startDownstreamOuting(app: AppDriver): Promise<void> {
   await app.connect({ throttlePct: 0 });
+  // The outing is simulated with the boat's fit, which arrives with the synchronised logbook.
+  await app.page.waitForFunction(() =>
+    [...preview.stores.boatCurves.getState().values()].some(({ fit }) => fit),
+  );
   const panelHandle = app.page.getByTestId("control-panel-handle");
   await panelHandle.dispatchEvent("click");
   await app.press("Downstream");
-  await app.page.waitForFunction(() => preview.stores.recording.getState().estimate?.status === "ready");
+  await app.page.waitForFunction(() => {
+    const { recording, telemetry } = preview.stores;
+    const { estimate } = recording.getState();
+    const isUnderPower = Boolean(telemetry.getState().readings.throttlePct);
+    return isUnderPower && estimate?.status === "ready" && !estimate.figures.isLearning;
+  });
   await panelHandle.dispatchEvent("click");
 }
 
@@ -177,7 +186,7 @@ const CLOCK_PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await app.connect();
     await stopPositions(app);
     await app.page.clock.runFor(32_000);
-    await app.waitForText("Waiting for your phone's position");
+    await app.waitForText("Waiting for your position");
   },
   async "reasoning-river-bend"(app) {
     await followBend(app);

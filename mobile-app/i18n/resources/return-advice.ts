@@ -38,7 +38,7 @@ export const returnAdvice = {
   },
   unavailable: {
     title: "No estimate for the way back",
-    position: "Waiting for your phone's position",
+    position: "Waiting for your position",
     "live-data": "Needs live battery data",
     servicesOff: "Turn on location services in your phone's settings",
     both: "Needs your position and live battery data",

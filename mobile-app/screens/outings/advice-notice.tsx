@@ -7,6 +7,11 @@ import { useFocusedStore } from "@/composition/use-focused-store";
 import { Notice } from "@/design-system";
 import { t } from "@/i18n";
 
+/** Replaces the space after each number with a non-breaking one, so that its unit stays on its line. */
+function attachUnits(text: string | undefined): string | undefined {
+  return text?.replace(/(\d) /g, "$1\u00a0");
+}
+
 /** The advice, or the request for the location permission without which there is none. */
 export function AdviceNotice({ onPress }: { onPress?(): void }): ReactElement {
   const { links } = useServices();
@@ -17,7 +22,8 @@ export function AdviceNotice({ onPress }: { onPress?(): void }): ReactElement {
   const isGpsOff = useStore(location, (state) => state.isUnavailable);
 
   if (permission === "granted" || estimate?.status === "one-way") {
-    return <Notice {...buildAdviceViewModel(estimate, isGpsOff, formatter)} onPress={onPress} />;
+    const advice = buildAdviceViewModel(estimate, isGpsOff, formatter);
+    return <Notice {...advice} detail={attachUnits(advice.detail)} onPress={onPress} />;
   }
   return (
     <Notice
