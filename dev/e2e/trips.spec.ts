@@ -9,8 +9,6 @@ async function addWaypoint(page: Page, number: number, position: { x: number; y:
 }
 
 test("a trip that is planned and saved loads from the server again", async ({ page }) => {
-  // Metro would reload the page whenever a source file changes.
-  await page.routeWebSocket(/./, () => {});
   await signInWithCode(page);
   await page.getByRole("tab", { name: "Map" }).click();
   await addWaypoint(page, 1, { x: 200, y: 170 });

@@ -116,4 +116,10 @@ export async function launchPhone({
   };
 }
 
+export async function launchSignedInPhone(options?: Parameters<typeof launchPhone>[0]) {
+  const phone = await launchPhone(options);
+  await phone.signIn();
+  return phone;
+}
+
 export type TestPhone = Awaited<ReturnType<typeof launchPhone>>;

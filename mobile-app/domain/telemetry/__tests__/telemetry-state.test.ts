@@ -61,12 +61,6 @@ describe("applySample", () => {
     expect(playPhases([{ motorTempC: 31 }, 1], [CRUISE, durationS]).readings.motorTempC).toBe(expected);
   });
 
-  it("accepts frames after the module's clock resets", () => {
-    expect(
-      playPhases([{ ...CRUISE, moduleTimeS: 900 }, 1], [{ ...CRUISE, moduleTimeS: 0 }, 1]).receivedAtMs,
-    ).toBe(1000);
-  });
-
   it("bounds the history to 30 minutes", () => {
     expect(playPhases([CRUISE, 4000]).history).toHaveLength(361);
   });

@@ -12,7 +12,9 @@ it("sends the token and the ETag", async () => {
 
   expect(fetch).toHaveBeenCalledWith(
     "https://api.example/trips",
-    expect.objectContaining({ headers: { authorization: "Bearer secret", "if-none-match": '"1"' } }),
+    expect.objectContaining({
+      headers: { authorization: "Bearer secret", "if-none-match": '"1"', "a-im": "changes" },
+    }),
   );
 });
 

@@ -8,17 +8,11 @@ import {
   createHistoryEntries,
   createItemTexts,
 } from "../../../../dev/testing/checklist-records";
-import { launchPhone } from "../../../../dev/testing/test-phone";
+import { launchPhone, launchSignedInPhone } from "../../../../dev/testing/test-phone";
 
 async function launchGuestPhone() {
   const phone = await launchPhone();
   phone.stores.session.continueAsGuest();
-  return phone;
-}
-
-async function launchSignedInPhone(options = {}) {
-  const phone = await launchPhone(options);
-  await phone.signIn();
   return phone;
 }
 

@@ -1,7 +1,7 @@
 import { outingCollection } from "@leeway/contract/outings";
 import { afterEach, describe, expect, it } from "vitest";
 import { addPastOutings } from "../../../../dev/testing/outings";
-import { launchPhone } from "../../../../dev/testing/test-phone";
+import { launchSignedInPhone } from "../../../../dev/testing/test-phone";
 import { installFakeTimers, launchAtBerth, launchUnderWay, listLogbook } from "./outing-fixture";
 
 installFakeTimers();
@@ -13,19 +13,13 @@ async function launchWithPastOutings() {
   return { ...phone, outings };
 }
 
-async function launchSecondPhone({ server }) {
-  const phone = await launchPhone({ server });
-  await phone.signIn();
-  return phone;
-}
-
 describe("the logbook", () => {
   it("reaches a second phone", async () => {
     const phone = await launchUnderWay();
     phone.stores.recording.endOuting();
     await phone.stores.sync.synchronize();
 
-    const secondPhone = await launchSecondPhone(phone);
+    const secondPhone = await launchSignedInPhone({ server: phone.server });
 
     expect(listLogbook(secondPhone)).toHaveLength(1);
     expect(listLogbook(secondPhone)).toEqual(listLogbook(phone));
@@ -63,7 +57,7 @@ describe("the boat's curve", () => {
   it("is the same on a second phone", async () => {
     const phone = await launchWithPastOutings();
 
-    const { stores } = await launchSecondPhone(phone);
+    const { stores } = await launchSignedInPhone({ server: phone.server });
 
     expect(stores.boatCurves.getState().get(phone.outboard.id).fit.model.scale).toBeCloseTo(0.95, 1);
   });
@@ -82,7 +76,7 @@ describe("the boat's curve", () => {
     phone.stores.boatCurves.reset(phone.outboard.id);
     await phone.stores.sync.synchronize();
 
-    const { stores } = await launchSecondPhone(phone);
+    const { stores } = await launchSignedInPhone({ server: phone.server });
 
     expect(stores.boatCurves.getState().get(phone.outboard.id).fit).toBeNull();
   });

@@ -1,16 +1,8 @@
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
-import { launchPhone } from "../../../../dev/testing/test-phone";
+import { launchConnectedPhone } from "../../../../dev/testing/connected-phone";
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
-
-async function launchConnectedPhone() {
-  const phone = await launchPhone();
-  await phone.signIn();
-  const outboard = await phone.addPairedOutboard();
-  await vi.advanceTimersByTimeAsync(1_100);
-  return { ...phone, outboard };
-}
 
 it("deletes a product and its secret out of Bluetooth range", async () => {
   const { stores, simulator, ports, outboard } = await launchConnectedPhone();

@@ -1,18 +1,12 @@
 import { beforeEach, expect, it, vi } from "vitest";
 import { listRefusedEntries } from "@/stores/sync/outbox";
 import { buildTrip } from "../../../../dev/testing/records";
-import { launchPhone } from "../../../../dev/testing/test-phone";
-
-async function launchSignedIn(server?) {
-  const phone = await launchPhone({ server });
-  await phone.signIn();
-  return phone;
-}
+import { launchPhone, launchSignedInPhone } from "../../../../dev/testing/test-phone";
 
 /** The phone's product is refused, because another phone has added the same serial. */
 async function launchWithRefusedProduct() {
-  const phone = await launchSignedIn();
-  const otherPhone = await launchSignedIn(phone.server);
+  const phone = await launchSignedInPhone();
+  const otherPhone = await launchSignedInPhone({ server: phone.server });
   const acceptedProduct = otherPhone.stores.products.add("Leeway 6", "AB12CD34");
   await otherPhone.stores.sync.synchronize();
   const refusedProduct = phone.stores.products.add("Leeway 6", "AB12CD34");
@@ -26,7 +20,7 @@ beforeEach(() => {
 });
 
 it("retries by itself after a server failure", async () => {
-  const { server, stores } = await launchSignedIn();
+  const { server, stores } = await launchSignedInPhone();
   server.switches.isFailing = true;
   stores.trips.save(buildTrip());
   await vi.advanceTimersByTimeAsync(1_000);
@@ -38,7 +32,7 @@ it("retries by itself after a server failure", async () => {
 });
 
 it("sends only the last of several offline edits", async () => {
-  const { server, stores, system } = await launchSignedIn();
+  const { server, stores, system } = await launchSignedInPhone();
   const trip = buildTrip();
   system.setOnline(false);
   for (const name of ["One", "Two", "Three"]) stores.trips.save({ ...trip, name });
@@ -51,7 +45,7 @@ it("sends only the last of several offline edits", async () => {
 });
 
 it("keeps an edit that is made during a refresh", async () => {
-  const { server, stores } = await launchSignedIn();
+  const { server, stores } = await launchSignedInPhone();
   const trip = stores.trips.save(buildTrip());
   await vi.advanceTimersByTimeAsync(1);
   server.switches.delayMs = 2_000;
@@ -65,7 +59,7 @@ it("keeps an edit that is made during a refresh", async () => {
 });
 
 it("lets an edit win after the phone's clock moved backwards", async () => {
-  const { server, stores } = await launchSignedIn();
+  const { server, stores } = await launchSignedInPhone();
   const trip = stores.trips.save(buildTrip());
   await stores.sync.synchronize();
   vi.setSystemTime(Date.now() - 3_600_000);
@@ -114,10 +108,10 @@ it("moves a guest's records into the account", async () => {
 });
 
 it("drops a pending change to a product that another phone has deleted", async () => {
-  const phone = await launchSignedIn();
+  const phone = await launchSignedInPhone();
   const { id } = phone.stores.products.add("Leeway 6", "AB12CD34");
   await phone.stores.sync.synchronize();
-  const otherPhone = await launchSignedIn(phone.server);
+  const otherPhone = await launchSignedInPhone({ server: phone.server });
   otherPhone.stores.products.remove(id);
   await otherPhone.stores.sync.synchronize();
 
@@ -136,7 +130,7 @@ function replaceTripList({ ports: { apiClient } }, body) {
 }
 
 it("loads the other records of a list that has an invalid one", async () => {
-  const phone = await launchSignedIn();
+  const phone = await launchSignedInPhone();
   const validTrip = buildTrip();
   replaceTripList(phone, [null, { ...buildTrip(), waypoints: "invalid" }, validTrip]);
 
@@ -146,7 +140,7 @@ it("loads the other records of a list that has an invalid one", async () => {
 });
 
 it("keeps the phone's copy of a record that is invalid on the server", async () => {
-  const phone = await launchSignedIn();
+  const phone = await launchSignedInPhone();
   const trip = phone.stores.trips.save(buildTrip());
   replaceTripList(phone, [{ ...trip, waypoints: "invalid" }]);
 

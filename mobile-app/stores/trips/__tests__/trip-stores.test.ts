@@ -9,7 +9,7 @@ import { launchPhone } from "../../../../dev/testing/test-phone";
 const MEERSBURG = { lat: 47.69, lon: 9.27 };
 const PATH = [MEERSBURG, { lat: 47.67, lon: 9.31 }];
 
-async function launchSignedInPhone() {
+async function launchLakeOwnerPhone() {
   const phone = await launchPhone();
   await seedLake(phone.server.repositories);
   await phone.signIn();
@@ -22,7 +22,7 @@ function waitForCachedRamp({ stores }) {
 
 describe("a trip that is saved offline", () => {
   async function saveOfflineAndRestart() {
-    const phone = await launchSignedInPhone();
+    const phone = await launchLakeOwnerPhone();
     phone.system.setOnline(false);
     phone.stores.trips.savePath("Lunch", PATH);
     return phone.restart();
@@ -67,7 +67,7 @@ describe("a trip that is saved offline", () => {
 
 describe("a trip from another phone", () => {
   async function syncTripToSecondPhone() {
-    const firstPhone = await launchSignedInPhone();
+    const firstPhone = await launchLakeOwnerPhone();
     const trip = firstPhone.stores.trips.savePath("Lunch", PATH);
     await firstPhone.stores.sync.synchronize();
     const phone = await launchPhone({ server: firstPhone.server });
@@ -113,7 +113,7 @@ describe("a trip from another phone", () => {
 
 describe("trips", () => {
   it("marks a refused trip and still sends the next one", async () => {
-    const { stores, server } = await launchSignedInPhone();
+    const { stores, server } = await launchLakeOwnerPhone();
     const path = stores.trips.getRecordPath(crypto.randomUUID());
     stores.sync.enqueue({ method: "PUT", path, recordPath: path, label: "Invalid", body: { name: "" } });
     stores.trips.savePath("Lunch", PATH);
@@ -125,7 +125,7 @@ describe("trips", () => {
   });
 
   it("estimates a path's energy with the owner's model", async () => {
-    const { stores } = await launchSignedInPhone();
+    const { stores } = await launchLakeOwnerPhone();
     stores.products.add("Leeway 11", "AB12CD34");
 
     const trip = stores.trips.savePath("Lunch", PATH);
@@ -144,7 +144,7 @@ describe("trips", () => {
 
 describe("points of interest", () => {
   it("finds the nearest saved ramp after a restart offline", async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchLakeOwnerPhone();
     await phone.stores.pois.cacheAround(PATH);
 
     const { stores } = await phone.restart({ isOnline: false });
@@ -153,7 +153,7 @@ describe("points of interest", () => {
   });
 
   it("resolves to false when the server fails", async () => {
-    const { stores, server } = await launchSignedInPhone();
+    const { stores, server } = await launchLakeOwnerPhone();
     server.switches.isFailing = true;
 
     expect(await stores.pois.cacheAround(PATH)).toBe(false);
@@ -162,7 +162,7 @@ describe("points of interest", () => {
 
 describe("planner", () => {
   it("hides the plan from the next user", async () => {
-    const { stores } = await launchSignedInPhone();
+    const { stores } = await launchLakeOwnerPhone();
     stores.planner.editPlan((plan) => addWaypoint(plan, MEERSBURG));
 
     await stores.session.signOut();
