@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import {
   AppText,
-  MIN_TOUCH_SIZE,
+  MAX_HEADER_FONT_SCALE,
   RoundButton,
   ScreenLayout,
   type ScreenLayoutProps,
-  SPACE,
+  useWidth,
 } from "@/design-system";
 import { t } from "@/i18n";
 
@@ -36,14 +36,18 @@ export function TabPage({ title, actions, ...layout }: PageProps): ReactElement 
 /** The frame of a screen above the tabs, with its back button. */
 export function StackPage({ title, actions, ...layout }: PageProps): ReactElement {
   const navigation = useNavigation();
-  const buttonCount = actions ? 2 : 1;
-  const titleWidth =
-    useWindowDimensions().width - 2 * SPACE.margin - buttonCount * (MIN_TOUCH_SIZE + SPACE.gap);
-  const isLongTitle = title.length * HEADING_CHARACTER_WIDTH > titleWidth;
+  const [titleWidth = Infinity, onTitleLayout] = useWidth();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
+  const isLongTitle = title.length * HEADING_CHARACTER_WIDTH * fontScale > titleWidth;
   const header = (
     <>
       <RoundButton icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
-      <AppText variant="heading" numberOfLines={3} style={[styles.title, isLongTitle && styles.longTitle]}>
+      <AppText
+        variant="heading"
+        numberOfLines={3}
+        onLayout={onTitleLayout}
+        style={[styles.title, isLongTitle && styles.longTitle]}
+      >
         {title}
       </AppText>
       {actions}

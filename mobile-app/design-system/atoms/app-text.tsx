@@ -9,6 +9,9 @@ interface AppTextProps extends TextProps {
   color?: string;
 }
 
+/** Headers start large; at 200 % a single word would not fit a small screen. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 const HEADER_VARIANTS: readonly TextVariant[] = ["headline", "title", "heading", "subheading"];
 const MUTED_VARIANTS: readonly TextVariant[] = ["secondary", "label", "caption"];
 
@@ -19,8 +22,7 @@ export function AppText({ variant = "body", color, style, ...props }: AppTextPro
   return (
     <Text
       role={isHeader ? "heading" : undefined}
-      // Headers start large; at 200 % a single word would not fit a small screen.
-      maxFontSizeMultiplier={isHeader ? 1.4 : 2}
+      maxFontSizeMultiplier={isHeader ? MAX_HEADER_FONT_SCALE : 2}
       style={[TYPOGRAPHY[variant], { color: color ?? defaultColor }, style]}
       {...props}
     />
