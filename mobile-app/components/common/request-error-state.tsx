@@ -40,7 +40,7 @@ export function RequestErrorNotice({
       icon={isOfflineError(error) ? "cloud-off" : "error-outline"}
       title={title}
       detail={detail ?? message}
-      action={{ label: t("common.retry"), onPress: onRetry }}
+      action={{ label: t("common.retry"), variant: "secondary", onPress: onRetry }}
     />
   );
 }

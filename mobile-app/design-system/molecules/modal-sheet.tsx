@@ -44,6 +44,8 @@ export function ModalSheet({ title, closeLabel, onClose, children }: ModalSheetP
             <RoundButton icon="close" label={closeLabel} onPress={onClose} />
           </View>
           <ScrollView
+            // A sheet that switches its content starts at the top again.
+            key={title}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.margin }]}

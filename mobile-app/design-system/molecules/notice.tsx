@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { ActionButton } from "@/design-system/atoms/action-button";
+import { ActionButton, type ActionButtonProps } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
 import { type GlyphName, Icon } from "@/design-system/atoms/icon";
 import { getSurfaceColor } from "@/design-system/atoms/surface";
@@ -18,7 +18,7 @@ export interface NoticeProps {
   badge?: string;
   /** Makes the whole notice a button. Use either this or `action`. */
   onPress?(): void;
-  action?: { label: string; onPress(): void };
+  action?: Pick<ActionButtonProps, "label" | "onPress" | "variant">;
   /** Trims the padding where height is scarce. */
   isCompact?: boolean;
 }

@@ -23,7 +23,13 @@ export function Skeleton({ label, rowCount = 4, cardHeight }: SkeletonProps): Re
   const indexes = Array.from({ length: rowCount }, (_, index) => index);
   return (
     <Animated.View accessible role="progressbar" aria-label={label} style={[styles.skeleton, pulseStyle]}>
-      {cardHeight !== undefined && <View style={[styles.card, { height: cardHeight }]} />}
+      {cardHeight !== undefined && (
+        <View style={[styles.card, { height: cardHeight }]}>
+          <View style={[styles.line, { width: "30%" }]} />
+          <View style={styles.value} />
+          <View style={[styles.line, { width: "70%" }]} />
+        </View>
+      )}
       <ListGroup>
         {indexes.map((index) => (
           <View key={index} style={styles.row}>
@@ -42,7 +48,8 @@ export function Skeleton({ label, rowCount = 4, cardHeight }: SkeletonProps): Re
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     skeleton: { gap: SPACE.gap },
-    card: { borderRadius: RADIUS.mainCard, backgroundColor: colors.divider },
+    card: { gap: SPACE.m, padding: SPACE.l, borderRadius: RADIUS.mainCard, backgroundColor: colors.card },
+    value: { flex: 1, borderRadius: RADIUS.tile, backgroundColor: colors.divider },
     row: {
       height: 64,
       flexDirection: "row",
