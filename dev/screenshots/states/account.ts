@@ -18,14 +18,17 @@ async function openPasskeyList(app: AppDriver): Promise<void> {
   const { id: userId } = await findOrCreateUser(users, DEMO_OWNER.email);
   for (const passkey of PASSKEYS) {
     const id = randomUUID();
-    await passkeys.insert({
-      ...passkey,
-      id,
-      userId,
-      credentialId: id,
-      publicKey: new Uint8Array(),
-      signatureCount: 0,
-    });
+    await passkeys.insert(
+      {
+        ...passkey,
+        id,
+        userId,
+        credentialId: id,
+        publicKey: new Uint8Array(),
+        signatureCount: 0,
+      },
+      PASSKEYS.length,
+    );
   }
   await openScreen(app, "Passkeys");
   await app.waitForText("Apple passkey");

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { describeError } from "@/components/common/describe-error";
 import { Sheet } from "@/components/common/sheet";
-import { ActionButton, Columns, TextField } from "@/design-system";
+import { ActionButton, SPACE, TextField } from "@/design-system";
 import { t } from "@/i18n";
 
 interface ItemSheetProps {
@@ -49,24 +50,28 @@ export function ItemSheet({
         onChangeText={(text) => setDraft({ text })}
         onSubmitEditing={saveDraft}
       />
-      <Columns>
-        <ActionButton
-          isCompact
-          variant="secondary"
-          icon="arrow-upward"
-          label={t("checklists.item.moveUp")}
-          isDisabled={index === 0}
-          onPress={() => onMove(index - 1)}
-        />
-        <ActionButton
-          isCompact
-          variant="secondary"
-          icon="arrow-downward"
-          label={t("checklists.item.moveDown")}
-          isDisabled={index === itemCount - 1}
-          onPress={() => onMove(index + 1)}
-        />
-      </Columns>
+      <View style={styles.moves}>
+        <View style={styles.move}>
+          <ActionButton
+            isCompact
+            variant="secondary"
+            icon="arrow-upward"
+            label={t("checklists.item.moveUp")}
+            isDisabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
+        </View>
+        <View style={styles.move}>
+          <ActionButton
+            isCompact
+            variant="secondary"
+            icon="arrow-downward"
+            label={t("checklists.item.moveDown")}
+            isDisabled={index === itemCount - 1}
+            onPress={() => onMove(index + 1)}
+          />
+        </View>
+      </View>
       <ActionButton
         isCompact
         variant="secondary"
@@ -78,3 +83,9 @@ export function ItemSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text the two buttons go on separate lines.
+  moves: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.gap },
+  move: { flexGrow: 1, minWidth: "45%" },
+});

@@ -6,7 +6,7 @@ import { AppText, MIN_TOUCH_SIZE, RADIUS, SPACE, Touchable, TYPOGRAPHY, useColor
 import type { ArticleSummary, LibraryEntry } from "@/domain/learn/library";
 import { t } from "@/i18n";
 
-const MAX_CARD_WIDTH = 340;
+const MAX_CARD_WIDTH = 366;
 
 /** The margin, the gap and the part of the next card that shows that the row scrolls. */
 const WIDTH_BESIDE_CARD = 64;

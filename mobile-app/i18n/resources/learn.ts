@@ -45,8 +45,8 @@ export const learn = {
     results: "Results",
     emptyTitle: "Nothing found",
     emptyMessage: "Try fewer words, the name of a part or an alarm code.",
-    partialTitle: "Searching what is on this phone",
-    partialDetail: "Articles that are not downloaded are found by their title and summary only.",
+    partialTitle: "Searching offline",
+    partialDetail: "Only downloaded articles are searched in full.",
   },
   article: {
     title: "Article",
