@@ -20,6 +20,14 @@ async function openFromProfile(rowTitle: string) {
   await press(rowTitle);
 }
 
+async function sendRefusedMessage() {
+  const { server } = await renderSignedInApp();
+  server.mailer.isFailing = true;
+  await navigate("ContactManufacturer");
+  await typeText("Message", MESSAGE);
+  await press("Send message");
+}
+
 describe("Contact the manufacturer", () => {
   it("mails the message with its topic and product", async () => {
     const { server, outboard } = await renderConnectedApp();
@@ -36,6 +44,15 @@ describe("Contact the manufacturer", () => {
     expect(mail.subject).toMatch(/warranty/i);
     expect(mail.text).toContain(outboard.serial);
     expect(mail.text).toContain(MESSAGE);
+  });
+
+  it("confirms a sent message", async () => {
+    await renderSignedInApp();
+    await navigate("ContactManufacturer");
+    await typeText("Message", MESSAGE);
+
+    await press("Send message");
+
     expect(screen.getByText("Message sent")).toBeOnTheScreen();
   });
 
@@ -48,15 +65,15 @@ describe("Contact the manufacturer", () => {
     expect(screen.getByText("Enter your message.")).toBeOnTheScreen();
   });
 
-  it("keeps the draft and reports no success when the mail is refused", async () => {
-    const { server } = await renderSignedInApp();
-    server.mailer.isFailing = true;
-    await navigate("ContactManufacturer");
-    await typeText("Message", MESSAGE);
-
-    await press("Send message");
+  it("reports a refused mail", async () => {
+    await sendRefusedMessage();
 
     expect(screen.getByText("Not sent. Draft saved.")).toBeOnTheScreen();
+  });
+
+  it("keeps the draft of a refused mail", async () => {
+    await sendRefusedMessage();
+
     expect(screen.getByDisplayValue(MESSAGE)).toBeOnTheScreen();
   });
 

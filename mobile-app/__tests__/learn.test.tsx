@@ -48,14 +48,22 @@ async function openArticle(bodyMarkdown: string, anchor?: string) {
 }
 
 describe("downloads", () => {
-  it("reads a downloaded article with its images after an offline restart", async () => {
+  async function openDownloadOffline() {
     const phone = await openLearn();
     await pressAndSettle("Download Get more range from every charge");
-
     await reopenLearn(phone, { isOnline: false });
     await pressAndSettle("Get more range from every charge");
+  }
+
+  it("shows a downloaded article's text after an offline restart", async () => {
+    await openDownloadOffline();
 
     expect(screen.getByText(/Nothing changes your range as much as the throttle/)).toBeOnTheScreen();
+  });
+
+  it("shows a downloaded article's images after an offline restart", async () => {
+    await openDownloadOffline();
+
     const pathCounts = screen
       .getAllByRole("img")
       .map((image) => within(image).UNSAFE_queryAllByType(Path).length);

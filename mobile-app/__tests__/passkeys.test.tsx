@@ -58,13 +58,21 @@ describe("the offer", () => {
     expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
   });
 
-  it("creates a passkey and then closes", async () => {
+  it("creates a passkey", async () => {
     const phone = await renderSignedInApp(await launchPhone({ ports: { passkeys: createPasskeyPort() } }));
     await openTab("Profile");
 
     await pressAndVerify(phone, "Create a passkey");
 
     expect(await phone.server.readAsUser("/auth/passkeys")).toHaveLength(1);
+  });
+
+  it("closes once a passkey is created", async () => {
+    const phone = await renderSignedInApp(await launchPhone({ ports: { passkeys: createPasskeyPort() } }));
+    await openTab("Profile");
+
+    await pressAndVerify(phone, "Create a passkey");
+
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 

@@ -35,14 +35,24 @@ async function confirmAction(name: string) {
   await press(name);
 }
 
-it("shows an outboard's serial, power, capacity, firmware and pairing state", async () => {
+it("shows an outboard's serial, power and capacity", async () => {
   const { outboard } = await renderConnectedDetail();
 
   expect(screen.getByText(outboard.serial)).toBeOnTheScreen();
   expect(screen.getByLabelText("Power, 11.0 kW, 15 hp")).toBeOnTheScreen();
   expect(screen.getByLabelText("Battery, 5.4 kWh")).toBeOnTheScreen();
+});
+
+it("shows both firmware versions", async () => {
+  const { outboard } = await renderConnectedDetail();
+
   expect(screen.getByText(`Version ${outboard.controlFw}`)).toBeOnTheScreen();
   expect(screen.getByText(`Version ${outboard.moduleFw}`)).toBeOnTheScreen();
+});
+
+it("shows the pairing state", async () => {
+  await renderConnectedDetail();
+
   expect(screen.getByText("Paired")).toBeOnTheScreen();
 });
 
@@ -163,12 +173,28 @@ it("needs a connection to remove other phones", async () => {
   expect(screen.queryByRole("button", { name: /Remove other phones/ })).toBeNull();
 });
 
-it("deletes the product, unpairs its module and returns to Profile", async () => {
-  const { simulator, server } = await renderConnectedDetail();
+describe("deleting the product", () => {
+  it("removes it from the account", async () => {
+    const { server } = await renderConnectedDetail();
 
-  await confirmAction("Delete product");
+    await confirmAction("Delete product");
 
-  expect(navigationRef.getCurrentRoute()?.name).toBe("Profile");
-  expect(await server.readAsUser("/products")).toEqual([]);
-  expect(simulator.getPairingCount()).toBe(0);
+    expect(await server.readAsUser("/products")).toEqual([]);
+  });
+
+  it("unpairs its module", async () => {
+    const { simulator } = await renderConnectedDetail();
+
+    await confirmAction("Delete product");
+
+    expect(simulator.getPairingCount()).toBe(0);
+  });
+
+  it("returns to Profile", async () => {
+    await renderConnectedDetail();
+
+    await confirmAction("Delete product");
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe("Profile");
+  });
 });

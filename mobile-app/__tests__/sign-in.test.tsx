@@ -62,10 +62,17 @@ it("refuses an invalid address without a request", async () => {
   expect(server.requests).toEqual([]);
 });
 
+it("disables the request for a new code during the countdown", async () => {
+  await renderApp();
+
+  await requestCode();
+
+  expect(screen.getByLabelText("Send a new code in 30 s")).toBeDisabled();
+});
+
 it("offers a new code after the countdown", async () => {
   const { server } = await renderApp();
   await requestCode();
-  expect(screen.getByLabelText("Send a new code in 30 s")).toBeDisabled();
 
   await advanceTimers(30_000);
   await press("Send a new code");
@@ -82,12 +89,21 @@ it("says Needs connection while offline", async () => {
   expect(screen.getByText(/Needs connection/)).toBeOnTheScreen();
 });
 
-it("times out after 10 s and lets the user try again", async () => {
+it("times out after 10 s", async () => {
+  const { server } = await renderApp();
+  server.switches.delayMs = 60_000;
+  await requestCode();
+
+  await advanceTimers(10_000);
+
+  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+});
+
+it("lets the user try again after a timeout", async () => {
   const { server } = await renderApp();
   server.switches.delayMs = 60_000;
   await requestCode();
   await advanceTimers(10_000);
-  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
 
   server.switches.delayMs = 0;
   await press("Send me a code");
