@@ -64,15 +64,10 @@ async function openGuestMap(
   await openMap(app);
 }
 
-async function openPoi(app: AppDriver, kind: "restaurant" | "dealer", label: RegExp): Promise<void> {
-  await app.connect();
-  await app.page.evaluate((layer) => {
-    preview.stores.mapSettings.update({
-      layers: { restaurant: false, ramp: false, dealer: false, [layer]: true },
-    });
-  }, kind);
-  await openMap(app);
-  await app.page.getByLabel(label).first().click();
+async function openPlaceList(app: AppDriver): Promise<void> {
+  await openGuestMap(app, "granted");
+  await app.press("Plan a trip");
+  await app.press("Nearby places");
 }
 
 async function openTrips(app: AppDriver): Promise<void> {
@@ -103,11 +98,6 @@ async function openLongTrip(app: AppDriver): Promise<void> {
     path: OCEAN_PASSAGE,
   });
   await app.navigate("Trips");
-}
-
-async function openPlaceList(app: AppDriver): Promise<void> {
-  await app.press("Plan a trip");
-  await app.press("Nearby places");
 }
 
 async function openImport(app: AppDriver): Promise<void> {
@@ -185,16 +175,15 @@ export const STATES: ScreenshotState[] = [
     (app) => openGuestMap(app, "granted"),
     (app) => app.press("Find a place"),
   ),
-  createState("map-place-list", (app) => openGuestMap(app, "granted"), openPlaceList),
+  createState("map-place-list", openPlaceList),
   createState(
     "map-place-list-empty",
     (app) => app.backend.repositories.pois.importBatches([], "replace").then(() => {}),
     (app) => app.backend.repositories.dealers.importBatches([], "replace").then(() => {}),
-    (app) => openGuestMap(app, "granted"),
     openPlaceList,
   ),
-  createState("map-restaurant", (app) => openPoi(app, "restaurant", /Netzboden|Mostschiff/)),
-  createState("map-dealer", (app) => openPoi(app, "dealer", /Bootswerft Sylvester/)),
+  createState("map-restaurant", openPlaceList, (app) => app.press(/Netzboden.* km/)),
+  createState("map-dealer", openPlaceList, (app) => app.press(/Trichter Marine.* km/)),
   createState(
     "map-first-waypoint",
     (app) => app.connect(),

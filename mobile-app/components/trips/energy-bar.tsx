@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
-import { AppText, RADIUS, SPACE, useColors } from "@/design-system";
+import { AppText, RADIUS, SPACE, useColors, useColorThemeName } from "@/design-system";
 import type { PlanningBattery } from "@/domain/trips/planning-battery";
 import { isWithinRange, MAX_USABLE_ENERGY_RATIO } from "@/domain/trips/trip-energy";
 import { t } from "@/i18n";
@@ -21,10 +21,12 @@ export function EnergyBar({
   const { remainingKWh, source } = battery;
   const usedPct = energyKWh < remainingKWh ? (energyKWh / remainingKWh) * 100 : 100;
   const usedColor = colors[isWithinRange(energyKWh, remainingKWh) ? "energy" : "danger"].accent;
+  // At night the warning fill is as dark as the empty bar.
+  const reserveColor = useColorThemeName() === "night" ? `${colors.warning.accent}59` : colors.warning.fill;
   return (
     <View style={styles.stack}>
       <View aria-hidden style={[styles.bar, { backgroundColor: colors.divider }]}>
-        <View style={[styles.reserve, { backgroundColor: colors.warning.fill }]} />
+        <View style={[styles.reserve, { backgroundColor: reserveColor }]} />
         <View style={{ width: `${usedPct}%`, backgroundColor: usedColor }} />
         <View style={[styles.limit, { backgroundColor: colors.card }]} />
       </View>

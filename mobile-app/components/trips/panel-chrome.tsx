@@ -10,8 +10,8 @@ export const PANEL_HANDLE_HEIGHT = 14;
 
 export function PanelBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const { card } = useColors();
-  const boxShadow = `0 -1.5px 0 ${useOutlineColor()}, 0 -6px 20px #0000001F`;
-  return <View style={[style, styles.background, { backgroundColor: card, boxShadow }]} />;
+  const borderColor = useOutlineColor();
+  return <View style={[style, styles.background, { backgroundColor: card, borderColor }]} />;
 }
 
 export function PanelHandle(): ReactElement {
@@ -27,6 +27,8 @@ const styles = StyleSheet.create({
   background: {
     borderTopLeftRadius: RADIUS.mainCard,
     borderTopRightRadius: RADIUS.mainCard,
+    borderTopWidth: 1.5,
+    boxShadow: "0 -6px 20px #0000001F",
     pointerEvents: "none",
   },
   handle: { height: PANEL_HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
 import { useWindowSizeClass } from "@/components/map/use-window-size-class";
-import { AppText, Columns, MetricValue } from "@/design-system";
+import { AppText, Columns, MetricValue, useWidth } from "@/design-system";
 import { t } from "@/i18n";
 
 /** Three longer values of the medium size do not fit side by side. */
@@ -24,14 +24,20 @@ export function TripFigures({ distanceKm, energyKWh, durationH }: TripFiguresPro
   const { isNarrow } = useWindowSizeClass();
   const fitsMediumSize =
     !isNarrow && figures.every(({ value }) => value.length <= MAX_MEDIUM_CHARACTER_COUNT);
+  const [columnWidth, onLayout] = useWidth();
   return (
     <Columns>
       {figures.map(({ label, value, unit, text }) => (
-        <View key={label} accessible aria-label={`${label}, ${text}`}>
+        <View key={label} accessible aria-label={`${label}, ${text}`} onLayout={onLayout}>
           <AppText variant="label" maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
-          <MetricValue value={value} unit={unit} size={fitsMediumSize ? "medium" : "small"} />
+          <MetricValue
+            value={value}
+            unit={unit}
+            size={fitsMediumSize ? "medium" : "small"}
+            maxWidth={columnWidth}
+          />
         </View>
       ))}
     </Columns>

@@ -6,6 +6,7 @@ export const map = {
   centerOnPosition: "Show my position",
   offline: "Offline: the map may be incomplete",
   poisFailed: "Places did not load",
+  poisFailedRetry: "Places did not load. Tap to retry",
   locating: "Looking for your position…",
   locationUnavailable: "Your phone has no position. Check that location services are on.",
   locationDenied: {
@@ -37,7 +38,7 @@ export const map = {
     order: "Nearest to the map centre",
     more: "Show more",
     empty: "No places to list",
-    emptyHint: "Move the map or zoom in, and check what Map options shows.",
+    emptyHint: "Move the map, zoom in, or switch places on in Map options.",
   },
   poi: {
     restaurant: "Restaurant",

@@ -15,7 +15,7 @@ export const trips = {
   panel: {
     emptyTitle: "Plan a trip",
     emptyHint: "Press and hold the map to add a waypoint. Leeway checks the trip against your battery.",
-    secondWaypointHint: "Press and hold the map again to add your destination.",
+    secondWaypointHint: "Press and hold the map to add your destination.",
     startHere: "Start here",
     addAtCenter: "Add at map centre",
     expand: "Show trip details",

@@ -34,7 +34,8 @@ export function DealerContactList({ dealer, onContact }: DealerContactListProps)
       {email !== "" && (
         <ListRow
           title={t("dealers.email")}
-          subtitle={email}
+          // A zero-width space lets a long address wrap before its domain.
+          subtitle={email.replace("@", "\u200B@")}
           icon="mail"
           tone="water"
           onPress={() =>

@@ -25,8 +25,8 @@ import { usePoiEntries } from "@/screens/map/use-poi-entries";
 import { WaypointSheet } from "@/screens/map/waypoint-sheet";
 import { PlaceSearchSheet } from "@/screens/places/place-search-sheet";
 
-/** The toolbar and the disclaimer. */
-const TOP_CONTROLS_HEIGHT = 90;
+/** The toolbar and the disclaimer, and offline a second banner. */
+const TOP_CONTROLS_HEIGHT = { online: 90, offline: 128 };
 /** The collapsed panel of a trip without notices. The map keeps this much free, so that it stays still as a plan begins. */
 const USUAL_PANEL_HEIGHT = 242;
 /** Of the window's height. A taller summary shows in full once the panel is expanded. */
@@ -37,11 +37,14 @@ type OpenSheet =
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
-  const topInset = useSafeAreaInsets().top + SPACE.xs;
+  const topInset = useSafeAreaInsets().top;
+  const controlsTop = topInset + SPACE.xs;
   const maxCollapsedHeight = useWindowDimensions().height * MAX_COLLAPSED_RATIO;
   const camera = useMapCamera();
   const { appendWaypoint } = usePlanEditor();
-  const hasLeg = useStore(useStores().planner, ({ plan }) => plan.waypoints.length > 1);
+  const { planner, systemStatus } = useStores();
+  const isOnline = useStore(systemStatus, (status) => status.isOnline);
+  const hasLeg = useStore(planner, ({ plan }) => plan.waypoints.length > 1);
   const [region, setRegion] = useState<MapRegion | null>(null);
   const [summaryHeight, setSummaryHeight] = useState(USUAL_PANEL_HEIGHT);
   const [actionBarHeight, setActionBarHeight] = useState(0);
@@ -50,6 +53,7 @@ export function MapScreen(): ReactElement {
   const center = region && getBoundsCenter(region.bounds);
   const closeSheet = (): void => setSheet(null);
 
+  const topPadding = controlsTop + TOP_CONTROLS_HEIGHT[isOnline ? "online" : "offline"];
   const bottomInset = hasLeg ? actionBarHeight : 0;
   const collapsedHeight = Math.min(summaryHeight + bottomInset, maxCollapsedHeight);
   const bottomPadding = Math.max(collapsedHeight, USUAL_PANEL_HEIGHT);
@@ -58,14 +62,14 @@ export function MapScreen(): ReactElement {
     <View style={styles.screen}>
       <MapCanvas
         camera={camera}
-        padding={{ top: topInset + TOP_CONTROLS_HEIGHT, right: 0, bottom: bottomPadding, left: 0 }}
+        padding={{ top: topPadding, right: 0, bottom: bottomPadding, left: 0 }}
         region={region}
         poiEntries={pois.entries}
         onRegionChange={setRegion}
         onPoiPress={(poi) => setSheet({ kind: "poi", poi })}
         onWaypointPress={(key) => setSheet({ kind: "waypoint", key })}
       />
-      <View style={[styles.topControls, { top: topInset }]}>
+      <View style={[styles.topControls, { top: controlsTop }]}>
         <MapToolbar
           onSearch={() => setSheet({ kind: "search" })}
           onOpenTrips={() => navigation.navigate("Trips")}

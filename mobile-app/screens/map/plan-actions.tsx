@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { DiscardPlanSheet } from "@/components/trips/discard-plan-sheet";
 import { useStores } from "@/composition/app-context";
@@ -9,9 +9,13 @@ import { t } from "@/i18n";
 import { usePlanEditor } from "@/screens/map/use-plan-editor";
 import { hasUnsavedChanges } from "@/stores/trips/planner-store";
 
+/** Two fit side by side at 320 points. */
+const MIN_ACTION_WIDTH = 140;
+
 function PlanAction(props: ActionButtonProps): ReactElement {
+  const flexBasis = MIN_ACTION_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={styles.action}>
+    <View style={[styles.action, { flexBasis }]}>
       <ActionButton variant="tonal" isCompact {...props} />
     </View>
   );

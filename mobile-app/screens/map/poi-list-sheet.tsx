@@ -1,11 +1,11 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import type { Poi } from "@leeway/contract/pois";
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
 import { Sheet } from "@/components/common/sheet";
 import { POI_APPEARANCE } from "@/components/map/poi-appearance";
-import { PoiFailureNotice } from "@/components/map/poi-failure-notice";
-import { ActionButton, ListGroup, ListRow, Notice, SectionLabel, Skeleton } from "@/design-system";
+import { ActionButton, AppText, ListGroup, ListRow, Notice, SectionLabel, Skeleton } from "@/design-system";
 import { getDistanceKm } from "@/domain/geo/geodesy";
 import { t } from "@/i18n";
 import { PoiDetails } from "@/screens/map/poi-details";
@@ -29,7 +29,10 @@ function PoiList({ pois, center, onSelect }: PoiListProps): ReactElement {
 
   if (rows.length === 0) {
     if (pois.isFetching) return <Skeleton label={t("common.loading")} rowCount={3} />;
-    if (pois.hasFailed) return <PoiFailureNotice onRetry={pois.retry} />;
+    if (pois.hasFailed) {
+      const action = { label: t("common.retry"), onPress: pois.retry };
+      return <Notice tone="warning" icon="error-outline" title={t("map.poisFailed")} action={action} />;
+    }
     return (
       <Notice tone="neutral" icon="search-off" title={t("map.list.empty")} detail={t("map.list.emptyHint")} />
     );
@@ -55,6 +58,9 @@ function PoiList({ pois, center, onSelect }: PoiListProps): ReactElement {
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
+      <AppText variant="caption" style={styles.credit}>
+        {t("map.layers.credit")}
+      </AppText>
     </>
   );
 }
@@ -76,3 +82,5 @@ export function PoiListSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ credit: { textAlign: "center" } });

@@ -6,14 +6,14 @@ import { findFastestSpeedKmh } from "@/domain/trips/trip-energy";
 import { t } from "@/i18n";
 import type { PlanningInputs } from "@/screens/map/use-planning-inputs";
 
-/** What to do about a trip that exceeds the range. */
-export function RangeAdvice({
-  distanceKm,
-  inputs,
-}: {
+interface RangeAdviceProps {
   distanceKm: number;
   inputs: PlanningInputs;
-}): ReactElement {
+  isCompact: boolean;
+}
+
+/** What to do about a trip that exceeds the range. */
+export function RangeAdvice({ distanceKm, inputs, isCompact }: RangeAdviceProps): ReactElement {
   const { planner } = useStores();
   const formatter = useFormatter();
   const speedKmh = findFastestSpeedKmh(
@@ -25,7 +25,7 @@ export function RangeAdvice({
   if (speedKmh === null)
     return (
       <Notice
-        isCompact
+        isCompact={isCompact}
         tone="danger"
         icon="battery-alert"
         title={t("trips.panel.fitsAtNoSpeed")}
@@ -34,7 +34,7 @@ export function RangeAdvice({
     );
   return (
     <Notice
-      isCompact
+      isCompact={isCompact}
       tone="water"
       icon="speed"
       title={t("trips.panel.fitsAtSpeed", { speed: formatter.formatSpeed(speedKmh).text })}

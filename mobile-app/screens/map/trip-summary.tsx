@@ -6,6 +6,7 @@ import { EnergyBar } from "@/components/trips/energy-bar";
 import { PanelTitle, type PanelToggle } from "@/components/trips/panel-title";
 import { TripFigures } from "@/components/trips/trip-figures";
 import { useStores } from "@/composition/app-context";
+import { SPACE } from "@/design-system";
 import { getPathLengthKm } from "@/domain/geo/geodesy";
 import { estimateTrip, isWithinRange } from "@/domain/trips/trip-energy";
 import { t } from "@/i18n";
@@ -24,23 +25,24 @@ export function TripSummary(toggle: PanelToggle): ReactElement {
   const { energyKWh, durationH } = estimateTrip(distanceKm, inputs.table, inputs.speedKmh);
   const isFeasible = isWithinRange(energyKWh, inputs.battery.remainingKWh);
   const [start] = waypoints;
+  const { isShort } = useWindowSizeClass();
   // The verdict and the advice then say what the bar would, and the map needs the room.
-  const hidesEnergyBar = useWindowSizeClass().isShort && !isFeasible;
+  const hidesEnergyBar = isShort && !isFeasible;
 
   return (
-    <View style={styles.summary}>
+    <View style={isShort ? styles.compactSummary : styles.summary}>
       <PanelTitle
         title={tripName ?? t("trips.waypointCount", { count: waypoints.length })}
         isWithinRange={isFeasible}
         {...toggle}
       />
       {/* The warning comes first, so that it stays in view when large text overflows the collapsed panel. */}
-      {start && <WindNotice start={start} durationH={durationH} />}
+      {start && <WindNotice start={start} durationH={durationH} isCompact={isShort} />}
       <TripFigures distanceKm={distanceKm} energyKWh={energyKWh} durationH={durationH} />
       {!hidesEnergyBar && <EnergyBar energyKWh={energyKWh} battery={inputs.battery} />}
-      {!isFeasible && <RangeAdvice distanceKm={distanceKm} inputs={inputs} />}
+      {!isFeasible && <RangeAdvice distanceKm={distanceKm} inputs={inputs} isCompact={isShort} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: 6 } });
+const styles = StyleSheet.create({ summary: { gap: SPACE.gap }, compactSummary: { gap: 6 } });

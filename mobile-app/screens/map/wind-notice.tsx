@@ -16,13 +16,13 @@ import { t } from "@/i18n";
 const DEPARTURE_WINDOW_H = 3;
 const CLOCK_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
-export function WindNotice({
-  start,
-  durationH,
-}: {
+interface WindNoticeProps {
   start: Coordinate;
   durationH: number;
-}): ReactElement | null {
+  isCompact: boolean;
+}
+
+export function WindNotice({ start, durationH, isCompact }: WindNoticeProps): ReactElement | null {
   const { forecasts, systemStatus } = useStores();
   const formatter = useFormatter();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
@@ -41,7 +41,7 @@ export function WindNotice({
   const { level, title, peakSpeed, earlierCaution } = outlook;
   return (
     <Notice
-      isCompact
+      isCompact={isCompact}
       {...WIND_APPEARANCE[level]}
       title={title}
       detail={[t("trips.panel.wind", { speed: peakSpeed }), earlierCaution].filter(Boolean).join("\n")}

@@ -4,7 +4,7 @@ import { StackPage } from "@/components/common/page";
 import { FailureIllustration } from "@/components/illustrations/failure-illustration";
 import { describeImportFailure, MAX_GPX_FILE_SIZE_MB } from "@/components/trips/describe-import-failure";
 import { GpxIllustration } from "@/components/trips/gpx-illustration";
-import { EmptyState } from "@/design-system";
+import { ActionButton, EmptyState, LevelCard } from "@/design-system";
 import { t } from "@/i18n";
 import { ImportChoicePage } from "@/screens/trips/import-choice-page";
 import { useGpxImport } from "@/screens/trips/use-gpx-import";
@@ -25,12 +25,15 @@ export function ImportGpxScreen(): ReactElement {
         />
       )}
       {state.status === "reading" && (
-        <EmptyState
-          illustration={<GpxIllustration />}
-          title={formatter.formatPercent(state.ratio * 100).text}
-          message={t("trips.import.reading", { name: state.fileName })}
-          action={{ label: t("common.cancel"), variant: "tonal", onPress: cancelImport }}
-        />
+        <>
+          <LevelCard
+            label={t("trips.import.reading", { name: state.fileName })}
+            ratio={state.ratio}
+            tone="water"
+            {...formatter.formatPercent(state.ratio * 100)}
+          />
+          <ActionButton label={t("common.cancel")} variant="secondary" onPress={cancelImport} />
+        </>
       )}
       {state.status === "failed" && (
         <EmptyState
