@@ -115,6 +115,7 @@ export const STATES: ScreenshotState[] = [
         const { products, connection } = preview.stores;
         return connection.pair(products.add("Leeway 6", "LW06C1D2E3F4").id, module, module.code);
       }, SIMULATED_MODULES[1]);
+      await app.waitForText("Still learning");
       await app.press("Switch outboard");
     },
   },

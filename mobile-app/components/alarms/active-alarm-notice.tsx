@@ -8,10 +8,16 @@ import { getAlarmWording } from "@/i18n/alarm-wording";
 interface ActiveAlarmNoticeProps {
   code: string;
   otherAlarmCount: number;
+  isCompact?: boolean;
   onPress(): void;
 }
 
-export function ActiveAlarmNotice({ code, otherAlarmCount, onPress }: ActiveAlarmNoticeProps): ReactElement {
+export function ActiveAlarmNotice({
+  code,
+  otherAlarmCount,
+  isCompact,
+  onPress,
+}: ActiveAlarmNoticeProps): ReactElement {
   const severity = getAlarmSeverity(code);
   const { icon, tone } = SEVERITY_APPEARANCE[severity];
   const { title, hint } = getAlarmWording(code);
@@ -23,6 +29,7 @@ export function ActiveAlarmNotice({ code, otherAlarmCount, onPress }: ActiveAlar
       title={title}
       detail={detail}
       badge={otherAlarmCount > 0 ? t("alarms.moreCount", { count: otherAlarmCount }) : undefined}
+      isCompact={isCompact}
       onPress={onPress}
     />
   );

@@ -5,7 +5,7 @@ export const alarms = {
   history: "History",
   severity: { info: "Info", warning: "Warning", critical: "Critical" },
   state: { active: "active", cleared: "cleared" },
-  moreCount: "+{{count}} more",
+  moreCount: "+{{count}}\u00a0more",
   seeAll: "See all {{count}} active alarms",
   whatToDo: "What to do",
   code: "code {{code}}",

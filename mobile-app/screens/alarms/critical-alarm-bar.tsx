@@ -15,6 +15,7 @@ export function CriticalAlarmBar(): ReactElement | null {
   return (
     <View style={styles.bar}>
       <ActiveAlarmNotice
+        isCompact
         code={alarm.code}
         otherAlarmCount={otherAlarms.length}
         onPress={() => navigation.navigate("AlarmDetail", { eventId: alarm.id })}
@@ -23,4 +24,4 @@ export function CriticalAlarmBar(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: SPACE.margin, paddingVertical: SPACE.s } });
+const styles = StyleSheet.create({ bar: { paddingHorizontal: SPACE.margin, paddingVertical: SPACE.xs } });
