@@ -70,11 +70,17 @@ it("completes the update on Retry", async () => {
   expect(screen.getByText("Control module now runs 2.4.0.")).toBeOnTheScreen();
 });
 
-it("shows both versions and the release notes", async () => {
+it("shows the versions of both modules", async () => {
   await openAvailableUpdate();
 
-  for (const text of ["2.3.1 → 2.4.0", "1.8.2", "Notes for 2.4.0."])
-    expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.getByText("2.3.1 → 2.4.0")).toBeOnTheScreen();
+  expect(screen.getByText("1.8.2")).toBeOnTheScreen();
+});
+
+it("shows the release notes", async () => {
+  await openAvailableUpdate();
+
+  expect(screen.getByText("Notes for 2.4.0.")).toBeOnTheScreen();
 });
 
 it("installs the selected one of two updates", async () => {
@@ -100,14 +106,21 @@ it("downloads both updates with one press", async () => {
   expect(stores.firmwareImages.getState()).toHaveLength(2);
 });
 
-it("shows the preconditions live", async () => {
-  const { simulator, device } = await openAvailableUpdate();
+it("updates the throttle precondition from each frame", async () => {
+  const { simulator } = await openAvailableUpdate();
 
   simulator.overrideFrame({ ...READY_FOR_UPDATE, thr: 12 });
+  await advanceTimers(1_000);
+
+  expect(screen.getByText("Throttle at 12%")).toBeOnTheScreen();
+});
+
+it("polls the phone's battery for its precondition", async () => {
+  const { device } = await openAvailableUpdate();
+
   device.state.phoneBatteryPct = null;
   await advanceTimers(3_000);
 
-  expect(screen.getByText("Throttle at 12%")).toBeOnTheScreen();
   expect(screen.getByText("Phone battery unknown")).toBeOnTheScreen();
 });
 

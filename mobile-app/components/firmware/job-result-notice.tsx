@@ -25,7 +25,7 @@ function describeResult({ job, onDismiss }: JobResultNoticeProps): NoticeProps {
     icon: "hourglass-top",
     title: t("firmware.result.unconfirmed.title"),
     detail: t("firmware.result.unconfirmed.detail", { version: job.toVer }),
-    action: { label: t("firmware.result.unconfirmed.action"), onPress: onDismiss },
+    action: { label: t("firmware.result.unconfirmed.action"), variant: "secondary", onPress: onDismiss },
   };
 }
 

@@ -46,8 +46,8 @@ export const firmware = {
     updating: "Updating",
   },
   otherOutboard: {
-    title: "Another outboard is selected",
-    detail: "Switch to this {{model}} to update it.",
+    title: "{{model}} is not selected",
+    detail: "Switch to it for the update.",
     action: "Switch",
   },
   preconditions: {

@@ -16,9 +16,13 @@ export function LinkNotice({ outboard: { id, model } }: { outboard: Product }): 
     <Notice
       tone="warning"
       icon="swap-horiz"
-      title={t("firmware.otherOutboard.title")}
-      detail={t("firmware.otherOutboard.detail", { model })}
-      action={{ label: t("firmware.otherOutboard.action"), onPress: () => pairings.select(id) }}
+      title={t("firmware.otherOutboard.title", { model })}
+      detail={t("firmware.otherOutboard.detail")}
+      action={{
+        label: t("firmware.otherOutboard.action"),
+        variant: "secondary",
+        onPress: () => pairings.select(id),
+      }}
     />
   );
 }

@@ -35,13 +35,16 @@ export function ReleaseCheck({
   const checkAgain = (): void => void refetch();
 
   if (!isSignedIn) {
-    const action = { label: t("common.signIn"), onPress: () => navigation.navigate("SignIn") };
     return (
       <Notice
         tone="warning"
         icon="lock"
         {...t("firmware.check.expired", { returnObjects: true })}
-        action={action}
+        action={{
+          label: t("common.signIn"),
+          variant: "secondary",
+          onPress: () => navigation.navigate("SignIn"),
+        }}
       />
     );
   }
@@ -58,7 +61,7 @@ export function ReleaseCheck({
     <EmptyState
       illustration={<FirmwareIllustration variant="upToDate" />}
       title={t("firmware.upToDate.title")}
-      message={`${t("firmware.upToDate.message", { model })} ${lastChecked}.`}
+      message={`${t("firmware.upToDate.message", { model })}\n${lastChecked}`}
       action={{
         label: t("firmware.check.again"),
         variant: "tonal",
