@@ -18,19 +18,24 @@ function describeSignal(rssiDbm: number): string {
   return t(rssiDbm >= FAIR_SIGNAL_DBM ? "pairing.signal.fair" : "pairing.signal.weak");
 }
 
-export function ModuleList({ modules, selectedBleId, onSelect }: ModuleListProps): ReactElement {
+export function SearchingRow(texts: { title: string; subtitle: string }): ReactElement {
   const colors = useColors();
+  return (
+    <ListRow
+      icon="bluetooth-searching"
+      {...texts}
+      trailing={<ActivityIndicator aria-hidden color={colors.water.accent} />}
+    />
+  );
+}
+
+export function ModuleList({ modules, selectedBleId, onSelect }: ModuleListProps): ReactElement {
   return (
     <>
       <SectionLabel>{t("pairing.nearbyModules")}</SectionLabel>
       <ListGroup>
         {modules.length === 0 && (
-          <ListRow
-            icon="bluetooth-searching"
-            title={t("pairing.searching")}
-            subtitle={t("pairing.searchingHint")}
-            trailing={<ActivityIndicator aria-hidden color={colors.water.accent} />}
-          />
+          <SearchingRow title={t("pairing.searching")} subtitle={t("pairing.searchingHint")} />
         )}
         {modules.map((module) => (
           <ListRow

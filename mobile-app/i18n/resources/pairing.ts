@@ -1,6 +1,6 @@
 export const pairing = {
   title: "Pair module",
-  introduction: "Switch the outboard on and stay within a few metres of it.",
+  introduction: "Switch the outboard on and stay close to it.",
   outboard: "Your outboard",
   addOutboard: "Add your outboard",
   addOutboardHint: "Model and serial number",
@@ -20,8 +20,9 @@ export const pairing = {
   },
   notFound: {
     title: "No module found",
-    message:
-      "Live data needs a Leeway Link connection module, and some models, such as the Leeway 1, ship without one. If yours has one, switch the outboard on and move closer. We are still searching.",
+    message: "Live data needs a connection module. Some models, such as the Leeway 1, ship without one.",
+    searching: "Still searching…",
+    searchingHint: "Switch on and move closer",
     action: "Find a dealer",
   },
   unavailable: {

@@ -4,12 +4,12 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 import { StackPage } from "@/components/common/page";
-import { ModuleIllustration } from "@/components/illustrations/module-illustration";
 import { ModuleList } from "@/components/pairing/module-list";
+import { ModuleNotFoundState } from "@/components/pairing/module-not-found-state";
 import { OutboardSection } from "@/components/pairing/outboard-section";
 import { ScanProblemState } from "@/components/pairing/scan-problem-state";
 import { useServices, useStores } from "@/composition/app-context";
-import { ActionButton, AppText, CodeField, EmptyState, playLightHaptic, useColors } from "@/design-system";
+import { ActionButton, AppText, CodeField, playLightHaptic, useColors } from "@/design-system";
 import { getLinkFailureReason } from "@/domain/module/link-error";
 import type { DiscoveredModule } from "@/domain/ports/module-link";
 import { t } from "@/i18n";
@@ -86,16 +86,7 @@ export function PairingForm({ initialProductId }: { initialProductId: string | u
   if (scan.hasTimedOut && scan.modules.length === 0 && !isAddingOutboard) {
     return (
       <StackPage title={t("pairing.title")}>
-        <EmptyState
-          illustration={<ModuleIllustration />}
-          title={t("pairing.notFound.title")}
-          message={t("pairing.notFound.message")}
-          action={{
-            label: t("pairing.notFound.action"),
-            variant: "tonal",
-            onPress: () => navigation.navigate("Dealers"),
-          }}
-        />
+        <ModuleNotFoundState onFindDealer={() => navigation.navigate("Dealers")} />
       </StackPage>
     );
   }
