@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { recolorSvg } from "@/components/learn/recolor-svg";
-import { AppText, Icon, SPACE, useColors, useColorThemeName } from "@/design-system";
+import { AppText, Icon, SPACE, useColors, useColorThemeName, useIllustrationOpacity } from "@/design-system";
 import { t } from "@/i18n";
 
 interface ArticleImageProps {
@@ -18,11 +18,13 @@ interface ArticleImageProps {
 export function ArticleImage({ svg, hasFailed, description }: ArticleImageProps): ReactElement {
   const colors = useColors();
   const themeName = useColorThemeName();
+  const illustrationOpacity = useIllustrationOpacity();
+  const opacity = svg && !description ? illustrationOpacity : 1;
   const accessibilityProps = description
     ? ({ accessible: true, role: "img", "aria-label": description } as const)
     : { "aria-hidden": true };
   return (
-    <View {...accessibilityProps} style={[styles.frame, { backgroundColor: colors.divider }]}>
+    <View {...accessibilityProps} style={[styles.frame, { backgroundColor: colors.divider, opacity }]}>
       {svg && <SvgXml xml={recolorSvg(svg, themeName)} width="100%" height="100%" />}
       {!svg && hasFailed && (
         <>

@@ -38,6 +38,8 @@ export function LevelCard({ label, ratio, tone, value, unit, size = "main" }: Le
   const colors = useColors();
   const [width, onLayout] = useWidth();
   const isMissing = ratio === null;
+  // A nearly empty level has too little fill to show its tone.
+  const dangerColor = !isMissing && tone === "danger" ? colors.danger.accent : undefined;
   return (
     <View
       accessible
@@ -54,15 +56,19 @@ export function LevelCard({ label, ratio, tone, value, unit, size = "main" }: Le
           unit={unit}
           size={size}
           maxWidth={width}
-          color={isMissing ? colors.foregroundTertiary : undefined}
+          color={isMissing ? colors.foregroundTertiary : dangerColor}
         />
       </View>
+      {dangerColor && (
+        <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: dangerColor }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.mainCard, overflow: "hidden" },
+  outline: { borderRadius: RADIUS.mainCard, borderWidth: 2 },
   fill: { transformOrigin: "left", borderBottomWidth: 7 },
   content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.card, paddingBottom: SPACE.gap },
   // The label can contain a unit such as kWh, whose case matters.
