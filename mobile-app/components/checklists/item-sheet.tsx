@@ -38,7 +38,12 @@ export function ItemSheet({
   }
 
   return (
-    <Sheet title={t("checklists.item.title")} hasTypedText={draft.text !== savedText} onClose={onClose}>
+    <Sheet
+      title={t("checklists.item.title")}
+      hasTypedText={draft.text !== savedText}
+      onClose={onClose}
+      footer={<ActionButton label={t("common.save")} onPress={saveDraft} />}
+    >
       <TextField
         label={t("checklists.item.label")}
         value={draft.text}
@@ -79,7 +84,6 @@ export function ItemSheet({
         label={t("checklists.item.delete")}
         onPress={onDelete}
       />
-      <ActionButton label={t("common.save")} onPress={saveDraft} />
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ interface SheetProps extends Omit<ModalSheetProps, "closeLabel"> {
   hasTypedText?: boolean;
 }
 
-export function Sheet({ title, hasTypedText = false, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, hasTypedText = false, onClose, footer, children }: SheetProps): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const closeLabel = t("common.close");
 
@@ -16,8 +16,8 @@ export function Sheet({ title, hasTypedText = false, onClose, children }: SheetP
     const resumeEditing = (): void => setIsConfirmingDiscard(false);
     return (
       <ModalSheet title={t("common.discardText.title")} closeLabel={closeLabel} onClose={resumeEditing}>
-        <ActionButton label={t("common.discardText.keep")} onPress={resumeEditing} />
-        <ActionButton label={t("common.discardText.discard")} variant="secondary" onPress={onClose} />
+        <ActionButton label={t("common.discardText.discard")} variant="danger" onPress={onClose} />
+        <ActionButton label={t("common.discardText.keep")} variant="secondary" onPress={resumeEditing} />
       </ModalSheet>
     );
   }
@@ -25,6 +25,7 @@ export function Sheet({ title, hasTypedText = false, onClose, children }: SheetP
     <ModalSheet
       title={title}
       closeLabel={closeLabel}
+      footer={footer}
       onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {children}

@@ -20,9 +20,6 @@ export interface ActionButtonProps {
   isBusy?: boolean;
 }
 
-/** In the dark themes a disabled button would otherwise be brighter than a secondary one. */
-const DISABLED_OPACITY = 0.6;
-
 function getButtonColors(
   colors: ThemeColors,
   variant: Variant | "disabled",
@@ -39,7 +36,7 @@ function getButtonColors(
     case "danger":
       return [colors.critical, colors.criticalForeground];
     case "disabled":
-      return [colors.divider, colors.foregroundTertiary];
+      return ["transparent", colors.foregroundTertiary];
   }
 }
 
@@ -63,7 +60,8 @@ export function ActionButton({
       style={[
         styles.button,
         isCompact && styles.compact,
-        variant !== "plain" && { backgroundColor, opacity: isDisabled ? DISABLED_OPACITY : 1 },
+        { backgroundColor },
+        isDisabled && variant !== "plain" && { borderWidth: 2, borderColor: colors.divider },
       ]}
     >
       {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}

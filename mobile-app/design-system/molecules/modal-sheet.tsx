@@ -13,13 +13,16 @@ export interface ModalSheetProps {
   closeLabel: string;
   /** Also called for a tap outside the sheet and for Android's back button. */
   onClose(): void;
+  /** A button that stays in view below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export function ModalSheet({ title, closeLabel, onClose, children }: ModalSheetProps): ReactElement {
+export function ModalSheet({ title, closeLabel, onClose, footer, children }: ModalSheetProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const bottomStyle = { paddingBottom: insets.bottom + SPACE.margin };
   return (
     <Modal
       transparent
@@ -48,10 +51,11 @@ export function ModalSheet({ title, closeLabel, onClose, children }: ModalSheetP
             key={title}
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.margin }]}
+            contentContainerStyle={[styles.content, !footer && bottomStyle]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.content, styles.footer, bottomStyle]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -77,5 +81,6 @@ const createStyles = (colors: ThemeColors) =>
       paddingBottom: SPACE.s,
     },
     title: { flex: 1, marginLeft: SPACE.xs },
+    footer: { paddingTop: SPACE.gap },
     content: { gap: SPACE.gap, paddingHorizontal: SPACE.margin },
   });
