@@ -63,7 +63,7 @@ it("says when the phone's storage is full", async () => {
 
   await addProduct("AB12CD34");
 
-  expect(screen.getByText("Could not save on this phone")).toBeOnTheScreen();
+  expect(screen.getByText("Could not save")).toBeOnTheScreen();
 });
 
 it("shows a missing model's error without replacing the serial's hint", async () => {

@@ -45,6 +45,20 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "product-service-due",
+    async prepare(app) {
+      await app.signIn();
+      await app.page.evaluate(() => {
+        preview.simulator.overrideFrame({ hrs: 12_345.6 });
+        return preview.pairDemoOutboard();
+      });
+      await openDemoOutboard(app);
+      await app.page
+        .getByText("NEXT SERVICE IN")
+        .evaluate((label) => label.scrollIntoView({ block: "center" }));
+    },
+  },
+  {
     name: "product-bluetooth-off",
     usesClock: true,
     async prepare(app) {

@@ -57,12 +57,22 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "profile-edit-name-discard",
+    async prepare(app) {
+      await openProfile(app);
+      await app.press("Demo Owner");
+      await app.fill("Name", "Skipper");
+      await app.press("Close");
+    },
+  },
+  {
     name: "profile-sign-out",
     async prepare(app) {
       await openProfile(app);
       await app.press("Sign out");
     },
   },
+  { name: "profile-add-product", prepare: (app) => enterSerial(app, "") },
   {
     name: "profile-add-product-no-model",
     async prepare(app) {

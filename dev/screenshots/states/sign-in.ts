@@ -36,6 +36,10 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "sign-in-code-long-address",
+    prepare: (app) => requestCode(app, "maximiliane.hohenberg-lindau@upper-lake-electric-boat-club.example"),
+  },
+  {
     name: "sign-in-wrong-code",
     async prepare(app) {
       await requestCode(app);
@@ -44,6 +48,14 @@ export const STATES: ScreenshotState[] = [
     },
   },
   { name: "sign-in-session-ended", prepare: expireSession },
+  {
+    name: "sign-in-session-ended-profile",
+    async prepare(app) {
+      await expireSession(app);
+      await app.press("Not now");
+      await app.openTab("Profile");
+    },
+  },
   {
     name: "sign-in-switch-to-guest",
     async prepare(app) {

@@ -12,13 +12,28 @@ async function addProductOnTwoPhones(app: AppDriver): Promise<void> {
   await app.waitForText("A change was not accepted");
 }
 
+async function openReview(app: AppDriver): Promise<void> {
+  await addProductOnTwoPhones(app);
+  await app.press("A change was not accepted");
+}
+
 export const STATES: ScreenshotState[] = [
   { name: "sync-refused-notice", prepare: addProductOnTwoPhones },
+  { name: "sync-review", prepare: openReview },
   {
-    name: "sync-review",
+    name: "sync-review-discard",
     async prepare(app) {
-      await addProductOnTwoPhones(app);
-      await app.press("A change was not accepted");
+      await openReview(app);
+      await app.press("Discard");
+    },
+  },
+  {
+    name: "sync-review-empty",
+    async prepare(app) {
+      await openReview(app);
+      await app.press("Discard");
+      await app.press("Discard");
+      await app.waitForText("Nothing to review");
     },
   },
   {

@@ -4,15 +4,19 @@ import { BoatIllustration } from "@/components/illustrations/boat-illustration";
 import { AppText, RADIUS, SPACE } from "@/design-system";
 import { t } from "@/i18n";
 
-/** In points. In a shorter window the picture would push "Continue as guest" out of view. */
-const MIN_HEIGHT_WITH_PICTURE = 700;
+/** In points: the height that the text and the form need, down to "Continue as guest". */
+const CONTENT_HEIGHT = 530;
+
+/** In points. The picture is cropped to the height that is left, and a lower one would cut the boat. */
+const MIN_PICTURE_HEIGHT = 130;
 
 export function WelcomeHeader({ children }: { children: ReactNode }): ReactElement {
-  const hasPicture = useWindowDimensions().height >= MIN_HEIGHT_WITH_PICTURE;
+  const maxHeight = useWindowDimensions().height - CONTENT_HEIGHT;
+  const hasPicture = maxHeight >= MIN_PICTURE_HEIGHT;
   return (
     <View style={[styles.header, !hasPicture && styles.withoutPicture]}>
       {hasPicture && (
-        <View style={styles.picture}>
+        <View style={[styles.picture, { maxHeight }]}>
           <BoatIllustration />
         </View>
       )}
@@ -26,5 +30,10 @@ export function WelcomeHeader({ children }: { children: ReactNode }): ReactEleme
 const styles = StyleSheet.create({
   header: { gap: SPACE.s },
   withoutPicture: { marginTop: SPACE.xl },
-  picture: { marginBottom: SPACE.margin, borderRadius: RADIUS.mainCard, overflow: "hidden" },
+  picture: {
+    justifyContent: "center",
+    marginBottom: SPACE.margin,
+    borderRadius: RADIUS.mainCard,
+    overflow: "hidden",
+  },
 });

@@ -1,7 +1,7 @@
 export const account = {
   passkeys: {
     title: "Passkeys",
-    hint: "Sign in without an e-mail code",
+    hint: "Sign in without a code",
     introduction:
       "A passkey signs you in with your face, fingerprint or screen lock. You can still use a code at any time.",
     listLabel: "Your passkeys",
@@ -17,7 +17,7 @@ export const account = {
     emptyTitle: "No passkeys yet",
     offer: {
       title: "Skip the code next time",
-      message: "With a passkey, your face, fingerprint or screen lock signs you in.",
+      message: "Sign in with your face, fingerprint or screen lock.",
       dismiss: "No thanks",
     },
     unsupported: {
@@ -66,7 +66,7 @@ export const account = {
   },
   deletion: {
     title: "Delete account",
-    hint: "Removes all your data for good",
+    hint: "Removes all your data",
     warning: "This is permanent",
     introduction: "This deletes {{email}} and signs out all your phones.",
     items: {

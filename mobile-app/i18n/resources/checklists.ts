@@ -13,7 +13,7 @@ export const checklists = {
   create: {
     title: "New checklist",
     hint: "For trailering, guests or closing up",
-    placeholder: "For example, Winter storage",
+    placeholder: "For example Winter storage",
     action: "Create",
   },
   copy: {

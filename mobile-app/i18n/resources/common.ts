@@ -18,7 +18,7 @@ export const common = {
   noAppForLink: "No app on this phone can open that.",
   discardText: { title: "Discard what you typed?", keep: "Keep editing", discard: "Discard" },
   errors: {
-    offline: "Needs connection. Try again when your phone is online.",
+    offline: "Needs connection. Try again when you are online.",
     timeout: "Leeway took too long to answer. Try again.",
     invalidResponse: "Leeway cannot be reached on this network. Try again later.",
     sessionEnded: "Your session has ended. Sign in again.",

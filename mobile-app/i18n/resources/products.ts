@@ -18,8 +18,8 @@ export const products = {
   horsepower: "{{horsepower}} hp",
   capacity: "Battery",
   missing: {
-    title: "This product is gone",
-    message: "It was deleted from your account, perhaps on another phone.",
+    title: "Product deleted",
+    message: "It was removed from your account, perhaps on another phone.",
   },
   moduleUse: {
     title: "Pair it with its outboard",
@@ -31,7 +31,7 @@ export const products = {
     pair: "Pair module",
     pairHint: "See battery, range and alarms live",
     pairThisPhone: "Pair this phone",
-    pairThisPhoneHint: "Each phone pairs once, with the code on the module",
+    pairThisPhoneHint: "With the code on the module",
     needsModule: {
       title: "Needs a connection module",
       detail:
@@ -76,16 +76,17 @@ export const products = {
     title: "Service",
     engineHours: "Engine hours",
     remaining: "NEXT SERVICE IN",
-    due: "{{name}} at {{dueAtHours}} h",
+    due: "{{name}} at {{dueAtHours}}\u00a0h",
     calendarLimit: "Or every {{intervalMonths}} months, if that is sooner",
     schedule: "Service schedule",
     unknownHours: "The next service shows here once the outboard has connected",
   },
   deletion: {
     action: "Delete product",
-    title: "Delete {{model}}?",
-    message: "{{serial}} is removed from your account on all your phones.",
-    pairedMessage: "{{serial}} is removed from your account on all your phones, and its module is unpaired.",
+    title: "Delete this product?",
+    message: "Your {{model}} ({{serial}}) is removed from your account on all your phones.",
+    pairedMessage:
+      "Your {{model}} ({{serial}}) is removed from your account on all your phones, and its module is unpaired.",
     done: "{{model}} deleted",
   },
 } as const;

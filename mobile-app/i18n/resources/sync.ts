@@ -3,14 +3,13 @@ export const sync = {
   pending: "Not synced yet",
   refused: "Not accepted",
   storageFull: {
-    title: "Could not save on this phone",
-    detail: "Free up some storage, then retry.",
+    title: "Could not save",
+    detail: "Free up storage on this phone.",
     message: "Could not save on this phone. Free up some storage before you close Leeway.",
   },
   refusedNotice: {
     title_one: "A change was not accepted",
     title_other: "{{count}} changes were not accepted",
-    detail: "Tap to review",
   },
   review: {
     title: "Changes to review",

@@ -27,8 +27,11 @@ export function DeleteProductSection({ product }: { product: Product }): ReactEl
           icon="delete-outline"
           tone="danger"
           title={t("products.deletion.action")}
-          question={t("products.deletion.title", { model })}
-          message={t(moduleId ? "products.deletion.pairedMessage" : "products.deletion.message", { serial })}
+          question={t("products.deletion.title")}
+          message={t(moduleId ? "products.deletion.pairedMessage" : "products.deletion.message", {
+            model,
+            serial,
+          })}
           isDestructive
           onConfirm={deletion.mutate}
         />

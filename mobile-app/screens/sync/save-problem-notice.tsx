@@ -23,14 +23,14 @@ export function SaveProblemNotice(): ReactElement | null {
           icon="sd-card-alert"
           title={t("sync.storageFull.title")}
           detail={t("sync.storageFull.detail")}
-          action={{ label: t("common.retry"), onPress: writeQueue.flush }}
+          action={{ label: t("common.retry"), variant: "secondary", onPress: writeQueue.flush }}
         />
       ) : (
         <Notice
           tone="danger"
           icon="sync-problem"
           title={t("sync.refusedNotice.title", { count: refusedCount })}
-          detail={t("sync.refusedNotice.detail")}
+          isCompact
           onPress={() => navigation.navigate("UnsyncedChanges")}
         />
       )}

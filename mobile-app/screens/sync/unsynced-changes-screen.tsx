@@ -6,7 +6,16 @@ import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
 import { StackPage } from "@/components/common/page";
 import { BoatIllustration } from "@/components/illustrations/boat-illustration";
 import { useStores } from "@/composition/app-context";
-import { ActionButton, AppText, Columns, EmptyState, SPACE, Surface, useColors } from "@/design-system";
+import {
+  ActionButton,
+  AppText,
+  Columns,
+  EmptyState,
+  FieldMessage,
+  SPACE,
+  Surface,
+  useColors,
+} from "@/design-system";
 import { t } from "@/i18n";
 import { listRefusedEntries, type OutboxEntry } from "@/stores/sync/outbox";
 
@@ -32,7 +41,7 @@ export function UnsyncedChangesScreen(): ReactElement {
       {entries.map((entry) => (
         <Surface key={entry.id} style={styles.entry}>
           <AppText variant="subheading">{entry.label}</AppText>
-          <AppText color={colors.danger.accent}>{entry.refusalMessage}</AppText>
+          <FieldMessage error={entry.refusalMessage} />
           <Columns>
             <ActionButton
               label={t("sync.review.discard")}
