@@ -154,7 +154,8 @@ describe("points of interest", () => {
 });
 
 describe("list of nearby places", () => {
-  const getRows = () => screen.getAllByRole("button", { name: /(Restaurant|ramp|dealer) · [\d.]+ km$/ });
+  const getRows = () =>
+    screen.getAllByRole("button", { name: / km · (Restaurant|Launch ramp|Authorised dealer)$/ });
 
   it("starts with the place nearest to the map centre", async () => {
     await openGuestMapInHagnau();

@@ -80,7 +80,7 @@ it("names the cached forecast's place when the phone is offline somewhere else",
 
   await openWeatherOffline(phone, 3_600_000, { lat: 47.5, lon: 9.7 });
 
-  expect(screen.getByText("Showing the saved forecast for 47°41.4′ N, 9°16.2′ E.")).toBeOnTheScreen();
+  expect(screen.getByText("Saved forecast for 47°41.4′ N, 9°16.2′ E")).toBeOnTheScreen();
 });
 
 it("shows no current conditions in a gap", async () => {

@@ -74,6 +74,18 @@ export const STATES: ScreenshotState[] = [
     },
   },
   {
+    name: "weather-large-numbers",
+    async prepare(app) {
+      const storm = { tempC: -24, windMs: 31, gustMs: 46, description: "Thunderstorm with heavy hail" };
+      const forecasts = buildLakeForecasts(Date.now()).map((forecast) => ({
+        ...forecast,
+        steps: forecast.steps.map((step) => ({ ...step, ...storm, condition: "thunderstorm" as const })),
+      }));
+      await app.backend.repositories.forecasts.importBatches([forecasts], "replace");
+      await openWeather(app, "Wind warning");
+    },
+  },
+  {
     name: "weather-long-name",
     async prepare(app) {
       await app.continueAsGuest();

@@ -13,13 +13,13 @@ interface DealerRowProps {
 
 export function DealerRow({ dealer, isPreferred, onPress }: DealerRowProps): ReactElement {
   const { formatDistance } = useFormatter();
-  const { isNarrow } = useWindowSizeClass();
+  const { isNarrow, hasLargeText } = useWindowSizeClass();
   const icon = isPreferred ? "star" : "storefront";
   return (
     <ListRow
       title={dealer.name}
       subtitle={[isPreferred && t("dealers.preferredDealer"), dealer.address].filter(Boolean).join("\n")}
-      icon={isNarrow ? undefined : icon}
+      icon={isNarrow || hasLargeText ? undefined : icon}
       tone={isPreferred ? "energy" : "water"}
       trailing={
         <AppText variant="tag" maxFontSizeMultiplier={1.4}>

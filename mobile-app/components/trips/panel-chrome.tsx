@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   background: {
     borderTopLeftRadius: RADIUS.mainCard,
     borderTopRightRadius: RADIUS.mainCard,
-    borderTopWidth: 1.5,
+    borderTopWidth: 2,
     boxShadow: "0 -6px 20px #0000001F",
     pointerEvents: "none",
   },

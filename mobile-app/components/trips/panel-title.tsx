@@ -41,7 +41,7 @@ export function PanelTitle({ title, isWithinRange, isExpanded, onToggle }: Panel
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, paddingTop: SPACE.xs },
   title: { flex: 1 },
   // Lets "500 waypoints" share a line with the verdict.
   narrowTitle: { fontSize: 18, lineHeight: 22 },

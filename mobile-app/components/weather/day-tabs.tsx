@@ -39,13 +39,15 @@ export function DayTabs({ days, selectedStartMs, onSelect }: DayTabsProps): Reac
               <AppText variant="tag" color={color}>
                 {name}
               </AppText>
-              <View style={styles.temperature}>
-                {icon && <Icon name={icon} size={14} color={isSelected ? color : colors[tone].accent} />}
-                <AppText variant="rowTitle" color={color}>
-                  {maxTemperature}
-                </AppText>
-              </View>
+              <AppText variant="rowTitle" color={color}>
+                {maxTemperature}
+              </AppText>
             </View>
+            {icon && (
+              <View style={[styles.windBadge, { backgroundColor: colors[tone].fill }]}>
+                <Icon name={icon} size={14} color={colors[tone].accent} />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -54,8 +56,28 @@ export function DayTabs({ days, selectedStartMs, onSelect }: DayTabsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_INSET },
+  days: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: SPACE.xs,
+    margin: -TILE_INSET,
+    marginBottom: TILE_INSET,
+  },
   day: { flexGrow: 1, padding: TILE_INSET },
-  tile: { flexGrow: 1, alignItems: "center", paddingVertical: SPACE.s, borderRadius: RADIUS.tile },
-  temperature: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center" },
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    paddingTop: SPACE.s,
+    paddingBottom: SPACE.m,
+    borderRadius: RADIUS.tile,
+  },
+  // Straddles the tile's bottom edge, where it takes no width from the text.
+  windBadge: {
+    position: "absolute",
+    bottom: -6,
+    alignSelf: "center",
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+  },
 });

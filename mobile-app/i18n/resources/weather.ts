@@ -3,7 +3,7 @@ export const weather = {
   placePrompt: "Leeway needs your position or a place to show the wind and weather there.",
   tripStarts: "Start of a trip",
   lastUpdated: "Last updated: {{time}}",
-  savedFor: "Showing the saved forecast for {{name}}.",
+  savedFor: "Saved forecast for {{name}}",
   yourPosition: "your position",
   noCurrentStep: "No forecast for right now",
   windFrom: "Wind from {{direction}}",
@@ -27,7 +27,7 @@ export const weather = {
   sunset: "Sunset {{time}}",
   polarDay: "The sun does not set",
   polarNight: "The sun does not rise",
-  credit: "Weather data by Open-Meteo.com, CC BY 4.0",
+  credit: "Weather data by Open-Meteo.com, CC\u00A0BY\u00A04.0",
   otherPlace: "Choose another place",
   missing: {
     noneNearby: {

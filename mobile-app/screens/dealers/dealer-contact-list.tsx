@@ -34,8 +34,8 @@ export function DealerContactList({ dealer, onContact }: DealerContactListProps)
       {email !== "" && (
         <ListRow
           title={t("dealers.email")}
-          // A zero-width space lets a long address wrap before its domain.
-          subtitle={email.replace("@", "\u200B@")}
+          // Zero-width spaces let a long address wrap between its parts.
+          subtitle={email.replace(/[@.]/g, "\u200B$&")}
           icon="mail"
           tone="water"
           onPress={() =>

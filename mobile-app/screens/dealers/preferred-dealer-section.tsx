@@ -5,31 +5,31 @@ import { useStore } from "zustand";
 import { Sheet } from "@/components/common/sheet";
 import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { useStores } from "@/composition/app-context";
-import { ActionButton, ListGroup, ListRow, SectionLabel } from "@/design-system";
+import { ActionButton, ListGroup, ListRow, RoundButton, SectionLabel } from "@/design-system";
 import { t } from "@/i18n";
 import { DealerContactList } from "@/screens/dealers/dealer-contact-list";
 
 /** Shows the saved copy, so it needs no connection. */
 export function PreferredDealerRow({ dealer }: { dealer: Dealer }): ReactElement {
   const navigation = useNavigation();
-  const { isNarrow } = useWindowSizeClass();
+  const { isNarrow, hasLargeText } = useWindowSizeClass();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
+  const contact = {
+    label: t("dealers.contact"),
+    variant: "tonal",
+    onPress: () => setIsSheetOpen(true),
+  } as const;
   return (
     <>
       <ListRow
         title={dealer.name}
         subtitle={dealer.address}
-        icon={isNarrow ? undefined : "star"}
+        icon={isNarrow || hasLargeText ? undefined : "star"}
         tone="energy"
         onPress={() => navigation.navigate("DealerDetail", { dealer })}
         control={
-          <ActionButton
-            isCompact
-            variant="tonal"
-            label={t("dealers.contact")}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          hasLargeText ? <RoundButton icon="call" {...contact} /> : <ActionButton isCompact {...contact} />
         }
       />
       {isSheetOpen && (
@@ -43,7 +43,7 @@ export function PreferredDealerRow({ dealer }: { dealer: Dealer }): ReactElement
 
 export function PreferredDealerSection(): ReactElement {
   const navigation = useNavigation();
-  const { isNarrow } = useWindowSizeClass();
+  const { isNarrow, hasLargeText } = useWindowSizeClass();
   const dealer = useStore(useStores().account, (settings) => settings.preferredDealer);
   return (
     <>
@@ -53,7 +53,7 @@ export function PreferredDealerSection(): ReactElement {
         <ListRow
           title={t(dealer ? "dealers.findAnother" : "dealers.find")}
           subtitle={dealer ? undefined : t("dealers.findHint")}
-          icon={dealer && isNarrow ? undefined : "storefront"}
+          icon={dealer && (isNarrow || hasLargeText) ? undefined : "storefront"}
           tone="water"
           onPress={() => navigation.navigate("Dealers")}
         />

@@ -46,7 +46,7 @@ function PoiList({ pois, center, onSelect }: PoiListProps): ReactElement {
             key={poi.id}
             {...POI_APPEARANCE[poi.kind]}
             title={poi.name}
-            subtitle={`${t(`map.poi.${poi.kind}`)} · ${formatDistance(distanceKm).text}`}
+            subtitle={`${formatDistance(distanceKm).text} · ${t(`map.poi.${poi.kind}`)}`}
             onPress={() => onSelect(poi)}
           />
         ))}

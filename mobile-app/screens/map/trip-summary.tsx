@@ -25,22 +25,23 @@ export function TripSummary(toggle: PanelToggle): ReactElement {
   const { energyKWh, durationH } = estimateTrip(distanceKm, inputs.table, inputs.speedKmh);
   const isFeasible = isWithinRange(energyKWh, inputs.battery.remainingKWh);
   const [start] = waypoints;
-  const { isShort } = useWindowSizeClass();
+  const { isShort, hasLargeText } = useWindowSizeClass();
+  const isCompact = isShort || hasLargeText;
   // The verdict and the advice then say what the bar would, and the map needs the room.
-  const hidesEnergyBar = isShort && !isFeasible;
+  const hidesEnergyBar = isCompact && !isFeasible;
 
   return (
-    <View style={isShort ? styles.compactSummary : styles.summary}>
+    <View style={isCompact ? styles.compactSummary : styles.summary}>
       <PanelTitle
         title={tripName ?? t("trips.waypointCount", { count: waypoints.length })}
         isWithinRange={isFeasible}
         {...toggle}
       />
       {/* The warning comes first, so that it stays in view when large text overflows the collapsed panel. */}
-      {start && <WindNotice start={start} durationH={durationH} isCompact={isShort} />}
+      {start && <WindNotice start={start} durationH={durationH} isCompact={isCompact} />}
       <TripFigures distanceKm={distanceKm} energyKWh={energyKWh} durationH={durationH} />
       {!hidesEnergyBar && <EnergyBar energyKWh={energyKWh} battery={inputs.battery} />}
-      {!isFeasible && <RangeAdvice distanceKm={distanceKm} inputs={inputs} isCompact={isShort} />}
+      {!isFeasible && <RangeAdvice distanceKm={distanceKm} inputs={inputs} isCompact={isCompact} />}
     </View>
   );
 }

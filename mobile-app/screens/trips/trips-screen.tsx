@@ -5,11 +5,12 @@ import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
 import { GroupedList } from "@/components/common/grouped-list";
 import { StackPage } from "@/components/common/page";
+import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { RouteIllustration } from "@/components/trips/route-illustration";
 import { RouteThumbnail } from "@/components/trips/route-thumbnail";
 import { useStores } from "@/composition/app-context";
 import { useSyncStatus } from "@/composition/use-sync-status";
-import { ActionButton, EmptyState, Icon, ListRow, useColors } from "@/design-system";
+import { ActionButton, EmptyState, Icon, ListRow, RoundButton, useColors } from "@/design-system";
 import { t } from "@/i18n";
 import { useShowMap } from "@/screens/trips/use-show-map";
 import { listTrips } from "@/stores/trips/trip-store";
@@ -18,6 +19,7 @@ function TripRow({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const colors = useColors();
+  const { hasLargeText } = useWindowSizeClass();
   const syncStatus = useSyncStatus(useStores().trips.getRecordPath(trip.id));
   const figures = `${formatter.formatDistance(trip.distanceKm).text} · ${formatter.formatEnergy(trip.estKWh).text}`;
   const status = syncStatus === "synced" ? formatter.formatDate(trip.createdAt) : t(`sync.${syncStatus}`);
@@ -30,7 +32,7 @@ function TripRow({ trip }: { trip: Trip }): ReactElement {
     <ListRow
       title={trip.name}
       subtitle={`${figures}\n${status}`}
-      leading={<RouteThumbnail path={trip.waypoints} />}
+      leading={hasLargeText ? undefined : <RouteThumbnail path={trip.waypoints} />}
       trailing={indicators[syncStatus]}
       onPress={() => navigation.navigate("TripDetail", { tripId: trip.id })}
     />
@@ -39,16 +41,18 @@ function TripRow({ trip }: { trip: Trip }): ReactElement {
 
 export function TripsScreen(): ReactElement {
   const navigation = useNavigation();
+  const { hasLargeText } = useWindowSizeClass();
   const showMap = useShowMap();
   const trips = listTrips(useStore(useStores().trips));
-  const importButton = (
-    <ActionButton
-      label={t("trips.import.title")}
-      icon="file-download"
-      variant="secondary"
-      isCompact
-      onPress={() => navigation.navigate("ImportGpx")}
-    />
+  const importAction = {
+    label: t("trips.import.title"),
+    icon: "file-download",
+    onPress: () => navigation.navigate("ImportGpx"),
+  } as const;
+  const importButton = hasLargeText ? (
+    <RoundButton {...importAction} />
+  ) : (
+    <ActionButton variant="secondary" isCompact {...importAction} />
   );
 
   return (
