@@ -16,9 +16,13 @@ export function AddOutboardSheet({ onAdded, onClose }: AddOutboardSheetProps): R
   });
 
   return (
-    <Sheet title={t("pairing.addOutboard")} hasTypedText={hasTypedText} onClose={onClose}>
+    <Sheet
+      title={t("pairing.addOutboard")}
+      hasTypedText={hasTypedText}
+      footer={submitButton}
+      onClose={onClose}
+    >
       {fields}
-      {submitButton}
     </Sheet>
   );
 }
