@@ -96,11 +96,16 @@ describe("the Logbook", () => {
 });
 
 describe("an entry", () => {
-  it("shows its figures and alarms", async () => {
+  it("shows its figures", async () => {
     await openEntry("Monday 22 Jun");
 
     expect(screen.getByLabelText("Distance, 20.8 km")).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Consumption, \d{3} Wh\/km$/)).toBeOnTheScreen();
+  });
+
+  it("lists its alarms", async () => {
+    await openEntry("Monday 22 Jun");
+
     expect(screen.getByText(/^Warning · \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
@@ -126,6 +131,15 @@ describe("an entry", () => {
     ]);
   });
 
+  it("leads to the list when it no longer exists", async () => {
+    await renderWithOutings();
+    await navigate("LogbookEntry", { outingId: "deleted" });
+
+    await press("See all outings");
+
+    expect(screen.getByLabelText("Outings, 4")).toBeOnTheScreen();
+  });
+
   it("leaves the list when it is deleted", async () => {
     await openEntry();
 
@@ -144,18 +158,29 @@ describe("Product Detail", () => {
     await navigate("ProductDetail", { productId: outboard.id });
 
     expect(
-      screen.getByText(/At 10.0 km\/h your boat goes 2[2-4] km; the model table says 27 km/),
+      screen.getByText(/At 10.0 km\/h your boat goes 2[2-4] km, and a typical boat with this outboard 27 km/),
     ).toBeOnTheScreen();
   });
 
-  it("resets the curve and keeps the logbook", async () => {
-    const { outboard, stores, outings } = await renderWithOutings();
-    await navigate("ProductDetail", { productId: outboard.id });
+  async function resetCurve(productId: string) {
+    await navigate("ProductDetail", { productId });
+    await press("Reset the curve");
+    await press("Reset the curve");
+  }
 
-    await press("Reset the curve");
-    await press("Reset the curve");
+  it("learns the curve again after a reset", async () => {
+    const { outboard } = await renderWithOutings();
+
+    await resetCurve(outboard.id);
 
     expect(screen.getByText(/Leeway learns your boat's own curve/)).toBeOnTheScreen();
+  });
+
+  it("keeps the logbook when the curve is reset", async () => {
+    const { outboard, stores, outings } = await renderWithOutings();
+
+    await resetCurve(outboard.id);
+
     expect(stores.logbook.getState().size).toBe(outings.length);
   });
 });

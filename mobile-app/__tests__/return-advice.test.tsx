@@ -268,6 +268,28 @@ describe("Track in background", () => {
     );
   });
 
+  async function confirmOnReturnScreen(phoneBatteryPct: number) {
+    const { device } = await renderUnderWay();
+    device.state.phoneBatteryPct = phoneBatteryPct;
+    await navigate("ReturnAdvice");
+    await press("Track in background");
+    await press("Turn on");
+  }
+
+  it("closes its warning sheet once tracking is on", async () => {
+    await confirmOnReturnScreen(80);
+
+    expect(screen.getByRole("switch", { name: "Track in background" })).toBeChecked();
+    expect(screen.queryByText("This drains your phone's battery")).toBeNull();
+  });
+
+  it("keeps its warning sheet open, with the reason, when tracking does not start", async () => {
+    await confirmOnReturnScreen(15);
+
+    expect(screen.getByText(/phone's battery is below 20%/)).toBeOnTheScreen();
+    expect(screen.getByText("This drains your phone's battery")).toBeOnTheScreen();
+  });
+
   it("is offered on the card when an outing starts", async () => {
     const { device } = await renderUnderWay();
 

@@ -31,7 +31,7 @@ async function openCurve(app: AppDriver): Promise<void> {
   await app.signIn();
   await app.navigate("ProductDetail", { productId: DEMO_OUTBOARD.id });
   await app.page
-    .getByText("Model table (dotted)")
+    .getByText("Typical boat", { exact: true })
     .evaluate((legend) => legend.scrollIntoView({ block: "center" }));
 }
 
@@ -62,6 +62,16 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
   },
   async list(app) {
     await app.signIn();
+    await app.navigate("Logbook");
+  },
+  async "list-seasons"(app) {
+    await app.signIn();
+    await app.page.evaluate(() => {
+      const { logbook } = preview.stores;
+      const [outing] = logbook.getState().values();
+      const times = { startedAt: "2024-08-15T10:00:00Z", endedAt: "2024-08-15T12:00:00Z" };
+      if (outing) logbook.add({ ...outing, ...times, id: crypto.randomUUID() });
+    });
     await app.navigate("Logbook");
   },
   async "list-recording-offline"(app) {
@@ -98,6 +108,7 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     await app.scrollToEnd();
   },
   "entry-gaps": (app) => openEntry(app, encodeOutingTrack(LOOP_WITH_GAP)),
+  "entry-large-numbers": (app) => openEntry(app, { distanceKm: 128.4, energyKWh: 148.6, maxSpeedKmh: 44.4 }),
   "entry-no-track": (app) => openEntry(app, { track: "" }),
   async "entry-save-trip"(app) {
     await openEntry(app);

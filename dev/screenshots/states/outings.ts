@@ -22,13 +22,18 @@ async function startDownstreamOuting(app: AppDriver): Promise<void> {
 
 /** Leaves `spareKWh` beyond what the way back at the present power and the reserve take. */
 async function setSpareEnergy(app: AppDriver, spareKWh: number): Promise<void> {
-  await app.page.evaluate((spare) => {
+  const batteryPct = await app.page.evaluate((spare) => {
     const { estimate } = preview.stores.recording.getState();
-    if (estimate?.status !== "ready") return;
+    if (estimate?.status !== "ready") throw new Error("setSpareEnergy needs a ready estimate");
     const { requiredKWh, reserveKWh } = estimate.figures;
     const capacityKWh = preview.stores.pairings.getState().activeOutboard?.batteryCapacityKWh ?? 0;
     preview.boat.setBatteryPct((100 * (requiredKWh + reserveKWh + spare)) / capacityKWh);
+    return preview.boat.getSettings().batteryPct;
   }, spareKWh);
+  await app.page.waitForFunction(
+    (expectedPct) => Math.abs((preview.stores.telemetry.getState().readings.socPct ?? 0) - expectedPct) < 2,
+    batteryPct,
+  );
 }
 
 async function showAdvice(app: AppDriver, spareKWh: number, title: RegExp): Promise<void> {
@@ -71,7 +76,6 @@ async function startTracking(app: AppDriver, prepareDevice: () => void): Promise
   await app.navigate("ReturnAdvice");
   await app.press("Track in background");
   await app.press("Turn on");
-  await app.scrollToEnd();
 }
 
 /** The permission is withdrawn without the app's knowledge, which silences the GPS. */
@@ -177,8 +181,11 @@ const PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {
     }),
   "tracking-denied": (app) =>
     startTracking(app, () => preview.phone?.device.permissions.backgroundLocation.setStatus("denied")),
-  "tracking-no-notifications": (app) =>
-    startTracking(app, () => preview.phone?.device.permissions.notifications.setStatus("denied")),
+  async "tracking-no-notifications"(app) {
+    await startTracking(app, () => preview.phone?.device.permissions.notifications.setStatus("denied"));
+    await app.waitForText("Notifications are off");
+    await app.scrollToEnd();
+  },
 };
 
 const CLOCK_PREPARATIONS: Record<string, ScreenshotState["prepare"]> = {

@@ -6,7 +6,7 @@ import { IllustrationFrame, useColors } from "@/design-system";
 export function LogbookIllustration(): ReactElement {
   const colors = useColors();
   return (
-    <IllustrationFrame tone="warning">
+    <IllustrationFrame tone="energy">
       <Circle cx={322} cy={38} r={14} fill={useHighlightColor()} />
       <Rect x={66} y={34} width={228} height={130} rx={16} fill={colors.foreground} />
       <Rect x={73} y={27} width={106} height={129} rx={12} fill={colors.card} />

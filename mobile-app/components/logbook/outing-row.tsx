@@ -1,15 +1,31 @@
 import type { Outing } from "@leeway/contract/outings";
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
 import { RouteThumbnail } from "@/components/trips/route-thumbnail";
-import { type GlyphName, Icon, ListRow, SPACE, useColors } from "@/design-system";
+import { type GlyphName, Icon, ListRow, RADIUS, SPACE, useColors } from "@/design-system";
 import { getOutingDurationMs } from "@/domain/outing/logbook-figures";
 import { decodeOutingTrack } from "@/domain/outing/outing-track";
 import type { RecordSyncStatus } from "@/domain/sync/record-sync-status";
 import { MS_PER_HOUR } from "@/domain/units/conversions";
 import { t } from "@/i18n";
+
+const THUMBNAIL_SIZE = 60;
+
+/** In points. A narrower row would wrap its third figure. */
+const MIN_SCREEN_WIDTH_WITH_ENERGY = 360;
+
+function OutingThumbnail({ outing }: { outing: Outing }): ReactElement {
+  const colors = useColors();
+  const track = decodeOutingTrack(outing);
+  if (track.length > 0) return <RouteThumbnail path={track} size={THUMBNAIL_SIZE} />;
+  return (
+    <View style={[styles.noTrack, { backgroundColor: colors.neutral.fill }]}>
+      <Icon name="location-off" color={colors.foregroundSecondary} />
+    </View>
+  );
+}
 
 function StatusIcon({ name, label, color }: { name: GlyphName; label: string; color: string }): ReactElement {
   return (
@@ -28,10 +44,11 @@ interface OutingRowProps {
 export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): ReactElement {
   const colors = useColors();
   const formatter = useFormatter();
+  const { width } = useWindowDimensions();
   const figures = [
     formatter.formatDistance(outing.distanceKm),
     formatter.formatDuration(getOutingDurationMs(outing) / MS_PER_HOUR),
-    formatter.formatEnergy(outing.energyKWh),
+    ...(width >= MIN_SCREEN_WIDTH_WITH_ENERGY ? [formatter.formatEnergy(outing.energyKWh)] : []),
   ];
   const statusIcons = (
     <View style={styles.icons}>
@@ -48,7 +65,7 @@ export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): Reac
   );
   return (
     <ListRow
-      leading={<RouteThumbnail path={decodeOutingTrack(outing)} />}
+      leading={<OutingThumbnail outing={outing} />}
       title={format(outing.startedAt, "EEEE d MMM")}
       subtitle={figures.map(({ value, unit }) => `${value}\u00a0${unit}`).join(" · ")}
       trailing={outing.alarms.length > 0 || syncStatus !== "synced" ? statusIcons : undefined}
@@ -57,4 +74,13 @@ export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ icons: { width: 24, alignItems: "center", gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  noTrack: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.tile,
+  },
+  icons: { width: 24, alignItems: "center", gap: SPACE.xs },
+});

@@ -1,7 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
-import { AppText, MetricValue, RoundButton, SPACE, Surface, useColors } from "@/design-system";
+import {
+  AppText,
+  Columns,
+  MetricValue,
+  RoundButton,
+  SPACE,
+  Surface,
+  useColors,
+  useWidth,
+} from "@/design-system";
 import type { SeasonTotals } from "@/domain/outing/logbook-figures";
 import { MS_PER_HOUR } from "@/domain/units/conversions";
 import { t } from "@/i18n";
@@ -13,14 +22,22 @@ interface SeasonCardProps {
   onYearChange(year: number | undefined): void;
 }
 
+function SeasonFigure({ label, value, unit }: { label: string; value: string; unit: string }): ReactElement {
+  const colors = useColors();
+  const [width, onLayout] = useWidth();
+  return (
+    <View accessible aria-label={`${label}, ${value} ${unit}`.trim()} onLayout={onLayout}>
+      <AppText variant="label" color={colors.foregroundSecondary} maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      <MetricValue size="small" value={value} unit={unit} maxWidth={width} />
+    </View>
+  );
+}
+
 export function SeasonCard({ season, earlierYear, laterYear, onYearChange }: SeasonCardProps): ReactElement {
   const colors = useColors();
   const formatter = useFormatter();
-  const figures = [
-    { label: t("logbook.figures.outings"), value: String(season.outingCount), unit: "" },
-    { label: t("logbook.figures.time"), ...formatter.formatDuration(season.durationMs / MS_PER_HOUR) },
-    { label: t("logbook.figures.energy"), ...formatter.formatEnergy(season.energyKWh) },
-  ];
   return (
     <Surface isMain tone="water" style={styles.card}>
       <View style={styles.header}>
@@ -47,16 +64,14 @@ export function SeasonCard({ season, earlierYear, laterYear, onYearChange }: Sea
           </View>
         )}
       </View>
-      <View style={styles.figures}>
-        {figures.map(({ label, value, unit }) => (
-          <View key={label} accessible aria-label={`${label}, ${value} ${unit}`.trim()}>
-            <AppText variant="label" color={colors.foregroundSecondary}>
-              {label}
-            </AppText>
-            <MetricValue size="small" value={value} unit={unit} />
-          </View>
-        ))}
-      </View>
+      <Columns>
+        <SeasonFigure label={t("logbook.figures.outings")} value={String(season.outingCount)} unit="" />
+        <SeasonFigure
+          label={t("logbook.figures.time")}
+          {...formatter.formatDuration(season.durationMs / MS_PER_HOUR)}
+        />
+        <SeasonFigure label={t("logbook.figures.energy")} {...formatter.formatEnergy(season.energyKWh)} />
+      </Columns>
     </Surface>
   );
 }
@@ -72,11 +87,4 @@ const styles = StyleSheet.create({
   },
   total: { maxWidth: "100%" },
   steppers: { flexDirection: "row", gap: 6 },
-  figures: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    rowGap: SPACE.s,
-    columnGap: SPACE.margin,
-  },
 });

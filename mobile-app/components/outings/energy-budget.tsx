@@ -8,6 +8,15 @@ import { t } from "@/i18n";
 
 type EnergyBudgetProps = Pick<ReturnFigures, "remainingKWh" | "requiredKWh" | "reserveKWh" | "powerKW">;
 
+interface BudgetPart {
+  label: string;
+  energyKWh: number;
+  barKWh: number;
+  color: string;
+  /** Missing energy is hollow, because the night theme has one colour. */
+  swatch?: "ring";
+}
+
 /** How the battery divides into the way back at the present power, the reserve and the rest. */
 export function EnergyBudget({
   remainingKWh,
@@ -18,20 +27,36 @@ export function EnergyBudget({
   const colors = useColors();
   const { formatEnergy, formatPower } = useFormatter();
   const spareKWh = remainingKWh - requiredKWh - reserveKWh;
-  const parts = [
-    { label: t("returnAdvice.budget.required"), energyKWh: requiredKWh, color: colors.water.accent },
+  // A shortfall is the part of the way back and the reserve that the battery does not cover.
+  const coveredKWh = Math.min(requiredKWh, remainingKWh);
+  const parts: BudgetPart[] = [
+    {
+      label: t("returnAdvice.budget.required"),
+      energyKWh: requiredKWh,
+      barKWh: coveredKWh,
+      color: colors.water.accent,
+    },
     {
       label: t("returnAdvice.budget.reserve"),
       energyKWh: reserveKWh,
+      barKWh: Math.min(reserveKWh, remainingKWh - coveredKWh),
       color: `${colors.foregroundTertiary}66`,
     },
     spareKWh >= 0
-      ? { label: t("returnAdvice.budget.spare"), energyKWh: spareKWh, color: colors.energy.accent }
-      : { label: t("returnAdvice.budget.shortfall"), energyKWh: -spareKWh, color: colors.danger.accent },
+      ? {
+          label: t("returnAdvice.budget.spare"),
+          energyKWh: spareKWh,
+          barKWh: spareKWh,
+          color: colors.energy.accent,
+        }
+      : {
+          label: t("returnAdvice.budget.shortfall"),
+          energyKWh: -spareKWh,
+          barKWh: -spareKWh,
+          color: colors.danger.accent,
+          swatch: "ring",
+        },
   ];
-  // A shortfall is the part of the way back and the reserve that the battery does not cover.
-  const coveredKWh = Math.min(requiredKWh, remainingKWh);
-  const barLengths = [coveredKWh, Math.min(reserveKWh, remainingKWh - coveredKWh), Math.abs(spareKWh)];
 
   return (
     <Surface isMain style={styles.card}>
@@ -45,17 +70,23 @@ export function EnergyBudget({
         </AppText>
       </View>
       <View aria-hidden style={styles.bar}>
-        {parts.map(({ label, color }, index) => (
-          <View
-            key={label}
-            style={{ flexGrow: Math.round(1000 * (barLengths[index] ?? 0)), backgroundColor: color }}
-          />
-        ))}
+        {parts
+          .filter(({ barKWh }) => barKWh > 0)
+          .map(({ label, barKWh, color, swatch }) => (
+            <View
+              key={label}
+              style={[
+                styles.segment,
+                { flexGrow: Math.round(1000 * barKWh) },
+                swatch === "ring" ? { borderWidth: 2, borderColor: color } : { backgroundColor: color },
+              ]}
+            />
+          ))}
       </View>
       <View style={styles.legend}>
-        {parts.map(({ label, energyKWh, color }) => (
+        {parts.map(({ label, energyKWh, color, swatch }) => (
           <View key={label} accessible aria-label={`${label}, ${formatEnergy(energyKWh).text}`}>
-            <LegendItem label={label} color={color} />
+            <LegendItem label={label} color={color} swatch={swatch} />
             <MetricValue size="small" {...formatEnergy(energyKWh)} />
           </View>
         ))}
@@ -67,6 +98,7 @@ export function EnergyBudget({
 const styles = StyleSheet.create({
   card: { gap: SPACE.m },
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", justifyContent: "space-between" },
-  bar: { height: 20, flexDirection: "row", gap: 2, borderRadius: SPACE.s, overflow: "hidden" },
+  bar: { height: 20, flexDirection: "row", gap: 3 },
+  segment: { borderRadius: 6 },
   legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACE.s },
 });

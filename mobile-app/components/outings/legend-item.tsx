@@ -1,11 +1,42 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, RADIUS } from "@/design-system";
+import Svg, { Circle, Path } from "react-native-svg";
+import { AppText } from "@/design-system";
 
-export function LegendItem({ label, color }: { label: string; color: string }): ReactElement {
+interface SwatchProps {
+  color: string;
+  swatch?: "dot" | "ring" | "line" | "dotted-line";
+}
+
+function Swatch({ color, swatch = "dot" }: SwatchProps): ReactElement {
+  if (swatch === "dot" || swatch === "ring") {
+    return (
+      <Svg width={10} height={10}>
+        {swatch === "dot" ? (
+          <Circle cx={5} cy={5} r={5} fill={color} />
+        ) : (
+          <Circle cx={5} cy={5} r={4} fill="none" stroke={color} strokeWidth={2} />
+        )}
+      </Svg>
+    );
+  }
+  return (
+    <Svg width={22} height={4}>
+      <Path
+        d="M2 2h18"
+        stroke={color}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeDasharray={swatch === "dotted-line" ? "2 6" : undefined}
+      />
+    </Svg>
+  );
+}
+
+export function LegendItem({ label, ...swatchProps }: SwatchProps & { label: string }): ReactElement {
   return (
     <View style={styles.item}>
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <Swatch {...swatchProps} />
       <AppText variant="secondary" style={styles.label}>
         {label}
       </AppText>
@@ -15,6 +46,5 @@ export function LegendItem({ label, color }: { label: string; color: string }): 
 
 const styles = StyleSheet.create({
   item: { flexDirection: "row", alignItems: "center", gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: RADIUS.round },
   label: { flexShrink: 1 },
 });

@@ -1,12 +1,12 @@
 import { scaleLinear } from "d3-scale";
 import { area, curveMonotoneX, line } from "d3-shape";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Line, Path, Text } from "react-native-svg";
 import { useFormatter } from "@/components/common/formatter-context";
 import { LegendItem } from "@/components/outings/legend-item";
 import type { RangePoint } from "@/components/outings/range-curve";
-import { AppText, FONTS, SPACE, useColors } from "@/design-system";
+import { AppText, FONTS, SPACE, useColors, useWidth } from "@/design-system";
 import { t } from "@/i18n";
 
 const HEIGHT = 164;
@@ -22,7 +22,7 @@ interface RangeChartProps {
 export function RangeChart({ tableCurve, boatCurve }: RangeChartProps): ReactElement {
   const colors = useColors();
   const { convertFromKm, distanceUnit, speedUnit } = useFormatter();
-  const [width, setWidth] = useState(0);
+  const [width = 0, onLayout] = useWidth();
   const points = [...tableCurve, ...(boatCurve ?? [])];
   const speeds = points.map((point) => convertFromKm(point.speedKmh));
   const maxRange = Math.max(...points.map((point) => convertFromKm(point.rangeKm)));
@@ -37,7 +37,7 @@ export function RangeChart({ tableCurve, boatCurve }: RangeChartProps): ReactEle
   const lineProps = { fill: "none", strokeLinecap: "round" } as const;
 
   return (
-    <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.chart} onLayout={onLayout}>
       <AppText variant="rowTitle">{t("logbook.curve.chartLabel", { unit: distanceUnit })}</AppText>
       <View aria-hidden>
         <Svg width={width} height={HEIGHT}>
@@ -71,13 +71,15 @@ export function RangeChart({ tableCurve, boatCurve }: RangeChartProps): ReactEle
             />
           )}
         </Svg>
+        <AppText variant="caption" style={styles.axisTitle}>
+          {t("logbook.curve.speedAxis", { unit: speedUnit })}
+        </AppText>
       </View>
       <View style={styles.legend}>
-        {boatCurve && <LegendItem label={t("logbook.curve.boat")} color={colors.energy.accent} />}
-        <LegendItem label={t("logbook.curve.table")} color={colors.foregroundTertiary} />
-        <AppText variant="caption" style={styles.unit}>
-          {speedUnit}
-        </AppText>
+        {boatCurve && (
+          <LegendItem swatch="line" label={t("logbook.curve.boat")} color={colors.energy.accent} />
+        )}
+        <LegendItem swatch="dotted-line" label={t("logbook.curve.table")} color={colors.foregroundTertiary} />
       </View>
     </View>
   );
@@ -86,5 +88,5 @@ export function RangeChart({ tableCurve, boatCurve }: RangeChartProps): ReactEle
 const styles = StyleSheet.create({
   chart: { gap: SPACE.s },
   legend: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.margin },
-  unit: { marginLeft: "auto" },
+  axisTitle: { marginLeft: PLOT_MARGIN.left, marginRight: PLOT_MARGIN.right, textAlign: "center" },
 });

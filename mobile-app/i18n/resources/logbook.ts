@@ -10,7 +10,8 @@ export const logbook = {
   recording: { title: "Recording an outing", detail: "Started at {{time}}" },
   full: {
     title: "The logbook is full",
-    detail: "Delete an older outing to make room. Waiting to be added: {{count}}.",
+    detail_one: "Delete an older outing to make room for the newest.",
+    detail_other: "Delete older outings to make room for {{count}} new ones.",
   },
   season: { label: "Season {{year}}", earlier: "Earlier season", later: "Later season" },
   figures: {
@@ -27,6 +28,7 @@ export const logbook = {
     name: "Outing on {{date}}",
     missingTitle: "This outing is gone",
     missingMessage: "It was deleted on this or another phone.",
+    missingAction: "See all outings",
     start: "Start",
     end: "End",
     noTrack: "No track was recorded",
@@ -50,9 +52,12 @@ export const logbook = {
     title: "Your boat's range",
     chartLabel: "Range on a full battery, in {{unit}}",
     boat: "Your boat",
-    table: "Model table (dotted)",
+    table: "Typical boat",
+    speedAxis: "Speed in {{unit}}",
     comparison:
-      "At {{speed}} your boat goes {{boatRange}}; the model table says {{tableRange}}. Round trips measured: {{count}}.",
+      "At {{speed}} your boat goes {{boatRange}}, and a typical boat with this outboard {{tableRange}}.",
+    basis_one: "Measured on one round trip.",
+    basis_other: "Measured on {{count}} round trips.",
     learning:
       "Leeway learns your boat's own curve from round trips. About five steady minutes each way are enough.",
     reset: "Reset the curve",

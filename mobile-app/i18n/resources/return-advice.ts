@@ -140,7 +140,7 @@ export const returnAdvice = {
   introduction: {
     title: "Know when to turn",
     message:
-      "Once you are under way, Leeway records your track, measures current and wind, and warns you in time to get back with a reserve.",
+      "Once you are under way, Leeway records your track, measures current and wind, and estimates when to turn back.",
   },
   returnPoint: {
     title: "Return point",

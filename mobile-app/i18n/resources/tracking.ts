@@ -1,6 +1,6 @@
 export const tracking = {
   title: "Track in background",
-  offHint: "Record and get warnings with the phone in your pocket",
+  offHint: "Works with the phone in your pocket",
   onHint: "On · stops below {{minLevelPct}}% phone battery",
   warning: {
     title: "This drains your phone's battery",

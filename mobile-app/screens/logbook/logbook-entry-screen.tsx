@@ -101,7 +101,7 @@ function LogbookEntry({ outing }: { outing: Outing }): ReactElement {
         </>
       )}
       <View style={styles.facts}>
-        <AppText variant="caption">
+        <AppText variant="caption" style={styles.factsText}>
           {`${outing.model} · ${formatDate(outing.startedAt)} · ${formatTime(outing.startedAt)}–${formatTime(outing.endedAt)}`}
         </AppText>
         <SyncStatusPill status={syncStatus} />
@@ -136,6 +136,7 @@ function LogbookEntry({ outing }: { outing: Outing }): ReactElement {
 }
 
 export function LogbookEntryScreen({ route }: StaticScreenProps<{ outingId: string }>): ReactElement {
+  const navigation = useNavigation();
   const outing = useStore(useStores().logbook, (outings) => outings.get(route.params.outingId));
   if (outing) return <LogbookEntry outing={outing} />;
   return (
@@ -144,9 +145,16 @@ export function LogbookEntryScreen({ route }: StaticScreenProps<{ outingId: stri
         illustration={<LogbookIllustration />}
         title={t("logbook.entry.missingTitle")}
         message={t("logbook.entry.missingMessage")}
+        action={{
+          label: t("logbook.entry.missingAction"),
+          onPress: () => navigation.navigate("Logbook", undefined, { pop: true }),
+        }}
       />
     </StackPage>
   );
 }
 
-const styles = StyleSheet.create({ facts: { alignItems: "center", gap: SPACE.s, marginTop: SPACE.xs } });
+const styles = StyleSheet.create({
+  facts: { alignItems: "center", gap: SPACE.s, marginTop: SPACE.xs },
+  factsText: { textAlign: "center" },
+});

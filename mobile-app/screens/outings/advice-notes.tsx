@@ -3,13 +3,12 @@ import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useFormatter } from "@/components/common/formatter-context";
-import { Sheet } from "@/components/common/sheet";
 import { AdviceNote } from "@/components/outings/advice-panel";
 import { useServices, useStores } from "@/composition/app-context";
 import { useFocusedStore } from "@/composition/use-focused-store";
 import { t } from "@/i18n";
 import { HelpSheet } from "@/screens/outings/help-sheet";
-import { BatteryWarning, TrackingProblemNotice } from "@/screens/outings/tracking-consent";
+import { BatteryWarningSheet } from "@/screens/outings/tracking-consent";
 
 function RampNote({ onGetHelp }: { onGetHelp(): void }): ReactElement {
   const { recording, pois } = useStores();
@@ -63,9 +62,7 @@ export function UrgentNotes(): ReactElement {
   );
 }
 
-/** Its sheet closes with it, as soon as tracking is on. */
 function TrackingOffer(): ReactElement {
-  const { tracking } = useStores();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -74,12 +71,7 @@ function TrackingOffer(): ReactElement {
         text={t("returnAdvice.notes.trackingOff")}
         action={{ label: t("returnAdvice.notes.turnOn"), onPress: () => setIsOpen(true) }}
       />
-      {isOpen && (
-        <Sheet title={t("tracking.title")} onClose={() => setIsOpen(false)}>
-          <TrackingProblemNotice />
-          <BatteryWarning onConfirm={tracking.start} onCancel={() => setIsOpen(false)} />
-        </Sheet>
-      )}
+      {isOpen && <BatteryWarningSheet onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -6,7 +6,11 @@ import { useStores } from "@/composition/app-context";
 import { ListGroup, ListRow, RoundButton, SPACE, SwitchRow } from "@/design-system";
 import { getRecordedLengthKm } from "@/domain/track/split-at-gaps";
 import { t } from "@/i18n";
-import { BatteryWarning, TrackingProblemNotice } from "@/screens/outings/tracking-consent";
+import {
+  BatteryWarning,
+  BatteryWarningSheet,
+  TrackingProblemNotice,
+} from "@/screens/outings/tracking-consent";
 import { MIN_PHONE_BATTERY_PCT } from "@/stores/outings/tracking-store";
 
 function RecordedTrackRow(): ReactElement {
@@ -35,8 +39,15 @@ function RecordedTrackRow(): ReactElement {
   );
 }
 
-/** A card of its own. The battery warning is inline, because the switch also sits inside a sheet. */
-export function BackgroundTrackingSwitch(): ReactElement {
+interface BackgroundTrackingSwitchProps {
+  /** For a switch on a screen. Inside a sheet the warning is inline, because iOS presents one modal at a time. */
+  hasWarningSheet?: boolean;
+}
+
+/** A card of its own. */
+export function BackgroundTrackingSwitch({
+  hasWarningSheet = false,
+}: BackgroundTrackingSwitchProps): ReactElement {
   const { tracking, backgroundTrack } = useStores();
   const isOn = useStore(tracking, ({ status }) => status === "on");
   const hasTrack = useStore(backgroundTrack, ({ points }) =>
@@ -44,6 +55,11 @@ export function BackgroundTrackingSwitch(): ReactElement {
   );
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const closeWarning = (): void => setIsWarningOpen(false);
+  const warning = hasWarningSheet ? (
+    <BatteryWarningSheet onClose={closeWarning} />
+  ) : (
+    <BatteryWarning onConfirm={() => tracking.start().then(closeWarning)} onCancel={closeWarning} />
+  );
   return (
     <View style={styles.stack}>
       <ListGroup>
@@ -59,11 +75,7 @@ export function BackgroundTrackingSwitch(): ReactElement {
         />
         {hasTrack && <RecordedTrackRow />}
       </ListGroup>
-      {isWarningOpen ? (
-        <BatteryWarning onConfirm={() => tracking.start().then(closeWarning)} onCancel={closeWarning} />
-      ) : (
-        <TrackingProblemNotice />
-      )}
+      {isWarningOpen ? warning : <TrackingProblemNotice />}
     </View>
   );
 }

@@ -23,14 +23,16 @@ export function BoatCurveSection({ productId }: { productId: string }): ReactEle
 
   const capacityKWh = product.batteryCapacityKWh;
   const { speedKmh } = model.planningRow;
-  const summary = fit
-    ? t("logbook.curve.comparison", {
-        speed: formatter.formatSpeed(speedKmh).text,
-        boatRange: formatter.formatRange(getRangeAtSpeedKm(fit.table, capacityKWh, speedKmh)).text,
-        tableRange: formatter.formatRange(getRangeAtSpeedKm(model.table, capacityKWh, speedKmh)).text,
-        count: fit.model.outingCount,
-      })
-    : t("logbook.curve.learning");
+  const sentences = fit
+    ? [
+        t("logbook.curve.comparison", {
+          speed: formatter.formatSpeed(speedKmh).text,
+          boatRange: formatter.formatRange(getRangeAtSpeedKm(fit.table, capacityKWh, speedKmh)).text,
+          tableRange: formatter.formatRange(getRangeAtSpeedKm(model.table, capacityKWh, speedKmh)).text,
+        }),
+        t("logbook.curve.basis", { count: fit.model.outingCount }),
+      ]
+    : [t("logbook.curve.learning")];
 
   return (
     <>
@@ -41,7 +43,7 @@ export function BoatCurveSection({ productId }: { productId: string }): ReactEle
           boatCurve={fit && buildRangeCurve(fit.table, capacityKWh)}
         />
         <AppText variant="secondary" color={colors.foregroundSecondary}>
-          {summary}
+          {sentences.join(" ")}
         </AppText>
         {fit && (
           <ActionButton

@@ -69,7 +69,6 @@ export function HelpSheet({ onClose }: { onClose(): void }): ReactElement {
         {EMERGENCY_NUMBERS.map((number) => (
           <ActionButton
             key={number}
-            isCompact
             variant="danger"
             icon="call"
             label={t("returnAdvice.help.call", { number })}

@@ -63,7 +63,7 @@ export function OutingControls({ startedAtMs }: { startedAtMs: number }): ReactE
           onPress={() => navigation.navigate("ReturnPoint")}
         />
       </ListGroup>
-      <BackgroundTrackingSwitch />
+      <BackgroundTrackingSwitch hasWarningSheet />
       <ActionButton
         variant="secondary"
         icon="flag"

@@ -73,7 +73,7 @@ export function ReturnAdviceScreen(): ReactElement {
           illustration={<ReturnIllustration />}
           {...t("returnAdvice.introduction", { returnObjects: true })}
         />
-        <BackgroundTrackingSwitch />
+        <BackgroundTrackingSwitch hasWarningSheet />
       </StackPage>
     );
   }

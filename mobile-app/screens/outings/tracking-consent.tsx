@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { Sheet } from "@/components/common/sheet";
 import { useServices, useStores } from "@/composition/app-context";
 import {
   ActionButton,
@@ -22,7 +23,11 @@ const LIMIT = { minLevelPct: MIN_PHONE_BATTERY_PCT };
 export function TrackingProblemNotice(): ReactElement | null {
   const { links } = useServices();
   const state = useStore(useStores().tracking);
-  const settingsAction = { label: t("tracking.settings"), onPress: links.openAppSettings };
+  const settingsAction = {
+    label: t("tracking.settings"),
+    variant: "secondary",
+    onPress: links.openAppSettings,
+  } as const;
   if (state.status === "on" && !state.canNotify) {
     const { title, body } = t("tracking.notificationsOff", { returnObjects: true });
     return (
@@ -74,6 +79,23 @@ export function BatteryWarning({
         />
       </Columns>
     </Surface>
+  );
+}
+
+/** Stays open, with the reason, when tracking does not start. */
+export function BatteryWarningSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { tracking } = useStores();
+
+  async function startTracking(): Promise<void> {
+    await tracking.start();
+    if (tracking.getState().status === "on") onClose();
+  }
+
+  return (
+    <Sheet title={t("tracking.title")} onClose={onClose}>
+      <TrackingProblemNotice />
+      <BatteryWarning onConfirm={startTracking} onCancel={onClose} />
+    </Sheet>
   );
 }
 
