@@ -22,19 +22,18 @@ export interface MetricValueProps {
 /** Values start large, so they follow the phone's text size only this far. */
 const MAX_FONT_SCALE = 1.3;
 
-/** Archivo's approximate advance widths, relative to the font size. */
-const CHARACTER_WIDTH = 0.62;
-const PUNCTUATION_WIDTH = 0.3;
-
 /** Archivo's line above and below the baseline, relative to the font size. */
 const ASCENT = 0.878;
 const DESCENT = 0.21;
 
+/** Archivo's approximate advance width, relative to the font size. */
+function getCharacterWidth(character: string): number {
+  if (".:/ ".includes(character)) return 0.3;
+  return "MWm%—".includes(character) ? 1 : 0.62;
+}
+
 function estimateWidth(text: string, fontSize: number): number {
-  const punctuationCount = text.replace(/[^.:/ ]/g, "").length;
-  return (
-    fontSize * (CHARACTER_WIDTH * (text.length - punctuationCount) + PUNCTUATION_WIDTH * punctuationCount)
-  );
+  return fontSize * [...text].reduce((width, character) => width + getCharacterWidth(character), 0);
 }
 
 /** Heavy tabular digits, with a smaller unit on the same baseline. */
