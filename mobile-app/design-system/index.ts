@@ -1,5 +1,6 @@
 export * from "./atoms/action-button";
 export * from "./atoms/app-text";
+export * from "./atoms/button-row";
 export * from "./atoms/columns";
 export * from "./atoms/icon";
 export * from "./atoms/icon-tile";
@@ -34,3 +35,4 @@ export * from "./theme/themes";
 export * from "./tokens";
 export * from "./use-announcement";
 export * from "./use-width";
+export * from "./use-window-size-class";

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { describeError } from "@/components/common/describe-error";
 import { Sheet } from "@/components/common/sheet";
-import { ActionButton, SPACE, TextField } from "@/design-system";
+import { ActionButton, ButtonRow, TextField } from "@/design-system";
 import { t } from "@/i18n";
 
 interface ItemSheetProps {
@@ -55,28 +54,24 @@ export function ItemSheet({
         onChangeText={(text) => setDraft({ text })}
         onSubmitEditing={saveDraft}
       />
-      <View style={styles.moves}>
-        <View style={styles.move}>
-          <ActionButton
-            isCompact
-            variant="secondary"
-            icon="arrow-upward"
-            label={t("checklists.item.moveUp")}
-            isDisabled={index === 0}
-            onPress={() => onMove(index - 1)}
-          />
-        </View>
-        <View style={styles.move}>
-          <ActionButton
-            isCompact
-            variant="secondary"
-            icon="arrow-downward"
-            label={t("checklists.item.moveDown")}
-            isDisabled={index === itemCount - 1}
-            onPress={() => onMove(index + 1)}
-          />
-        </View>
-      </View>
+      <ButtonRow>
+        <ActionButton
+          isCompact
+          variant="secondary"
+          icon="arrow-upward"
+          label={t("checklists.item.moveUp")}
+          isDisabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <ActionButton
+          isCompact
+          variant="secondary"
+          icon="arrow-downward"
+          label={t("checklists.item.moveDown")}
+          isDisabled={index === itemCount - 1}
+          onPress={() => onMove(index + 1)}
+        />
+      </ButtonRow>
       <ActionButton
         isCompact
         variant="secondary"
@@ -87,9 +82,3 @@ export function ItemSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // With large text the two buttons go on separate lines.
-  moves: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.gap },
-  move: { flexGrow: 1, minWidth: "45%" },
-});

@@ -1,7 +1,7 @@
 import { SERVICE_INTERVALS, type ServiceInterval } from "@leeway/contract/service-schedule";
 import type { ReactElement } from "react";
 import { useFormatter } from "@/components/common/formatter-context";
-import { AppText, LevelCard, ListGroup, ListRow, SectionLabel } from "@/design-system";
+import { LevelCard, ListGroup, ListRow, SectionLabel } from "@/design-system";
 import { getNextService } from "@/domain/products/next-service";
 import { t } from "@/i18n";
 
@@ -49,7 +49,7 @@ export function ServiceSummary({ engineHours, onOpenManual }: ServiceSummaryProp
         <ListRow
           icon="timer"
           title={t("products.service.engineHours")}
-          trailing={<AppText variant="rowTitle">{formatEngineHours(engineHours).text}</AppText>}
+          subtitle={formatEngineHours(engineHours).text}
         />
         <ListRow
           icon="build"

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Icon } from "@/design-system/atoms/icon";
 import { useColors } from "@/design-system/theme/theme-context";
@@ -14,11 +14,12 @@ export interface FieldMessageProps {
 
 export function FieldMessage({ hint, error }: FieldMessageProps): ReactElement | null {
   const { accent } = useColors().danger;
+  const iconSize = 18 * Math.min(useWindowDimensions().fontScale, 2);
   useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <View style={styles.message}>
-      {error ? <Icon name="error" size={18} color={accent} /> : null}
+      {error ? <Icon name="error" size={iconSize} color={accent} /> : null}
       <AppText
         variant="secondary"
         color={error ? accent : undefined}

@@ -14,6 +14,9 @@ interface MetricCardProps extends Omit<MetricValueProps, "color" | "maxWidth"> {
   isDimmed?: boolean;
 }
 
+/** Cards stand two in a row, where a larger label would break mid-word. */
+const MAX_LABEL_FONT_SCALE = 1.6;
+
 export function MetricCard({
   label,
   tag,
@@ -28,11 +31,11 @@ export function MetricCard({
   return (
     <Surface accessible aria-label={spokenText} style={[styles.card, isDimmed && styles.dimmed]}>
       <View onLayout={onLayout} style={styles.labels}>
-        <AppText variant="label" maxFontSizeMultiplier={1.6}>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {label}
         </AppText>
         {tag && (
-          <AppText variant="label" color={colors.foreground}>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} color={colors.foreground}>
             {tag}
           </AppText>
         )}

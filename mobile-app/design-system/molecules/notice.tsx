@@ -8,6 +8,7 @@ import { Touchable } from "@/design-system/atoms/touchable";
 import { useColors } from "@/design-system/theme/theme-context";
 import type { Tone } from "@/design-system/theme/themes";
 import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/design-system/tokens";
+import { useWindowSizeClass } from "@/design-system/use-window-size-class";
 
 export interface NoticeProps {
   tone: Tone | "critical";
@@ -47,6 +48,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = useWindowSizeClass();
   const isCritical = tone === "critical";
   const backgroundColor = isCritical ? colors.critical : getSurfaceColor(colors, tone);
   const titleColor = isCritical ? colors.criticalForeground : colors.foreground;
@@ -56,7 +58,7 @@ export function Notice({
     <>
       <Icon name={icon} size={ICON_SIZE} color={isCritical ? titleColor : colors[tone].accent} />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <View style={!hasLargeText && styles.titleLine}>
           <AppText variant="rowTitle" color={titleColor} style={styles.title}>
             {title}
           </AppText>

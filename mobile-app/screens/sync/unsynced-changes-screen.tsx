@@ -9,7 +9,7 @@ import { useStores } from "@/composition/app-context";
 import {
   ActionButton,
   AppText,
-  Columns,
+  ButtonRow,
   EmptyState,
   FieldMessage,
   SPACE,
@@ -42,7 +42,7 @@ export function UnsyncedChangesScreen(): ReactElement {
         <Surface key={entry.id} style={styles.entry}>
           <AppText variant="subheading">{entry.label}</AppText>
           <FieldMessage error={entry.refusalMessage} />
-          <Columns>
+          <ButtonRow>
             <ActionButton
               label={t("sync.review.discard")}
               variant="tonal"
@@ -53,7 +53,7 @@ export function UnsyncedChangesScreen(): ReactElement {
               variant="tonal"
               onPress={() => sync.retryRefused(entry)}
             />
-          </Columns>
+          </ButtonRow>
         </Surface>
       ))}
       {entryToDiscard && (
