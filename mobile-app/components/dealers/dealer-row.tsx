@@ -1,8 +1,7 @@
 import type { NearbyDealer } from "@leeway/contract/dealers";
 import type { ReactElement } from "react";
 import { useFormatter } from "@/components/common/formatter-context";
-import { useWindowSizeClass } from "@/components/map/use-window-size-class";
-import { AppText, ListRow } from "@/design-system";
+import { AppText, ListRow, useWindowSizeClass } from "@/design-system";
 import { t } from "@/i18n";
 
 interface DealerRowProps {

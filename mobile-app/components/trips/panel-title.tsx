@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useWindowSizeClass } from "@/components/map/use-window-size-class";
-import { AppText, Icon, Pill, SPACE, Touchable, useColors } from "@/design-system";
+import { AppText, Icon, Pill, SPACE, Touchable, useColors, useWindowSizeClass } from "@/design-system";
 import { t } from "@/i18n";
 
 export interface PanelToggle {

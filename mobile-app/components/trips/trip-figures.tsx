@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
-import { useWindowSizeClass } from "@/components/map/use-window-size-class";
-import { AppText, Columns, MetricValue, useWidth } from "@/design-system";
+import { AppText, Columns, MetricValue, useWidth, useWindowSizeClass } from "@/design-system";
 import { t } from "@/i18n";
 
 /** Three longer values of the medium size do not fit side by side. */

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
 import { StackPage } from "@/components/common/page";
-import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { useStores } from "@/composition/app-context";
 import {
   ActionButton,
@@ -16,6 +15,7 @@ import {
   RADIUS,
   SPACE,
   useColors,
+  useWindowSizeClass,
 } from "@/design-system";
 import { t } from "@/i18n";
 import { DealerContactList } from "@/screens/dealers/dealer-contact-list";

@@ -3,9 +3,15 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 import { Sheet } from "@/components/common/sheet";
-import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { useStores } from "@/composition/app-context";
-import { ActionButton, ListGroup, ListRow, RoundButton, SectionLabel } from "@/design-system";
+import {
+  ActionButton,
+  ListGroup,
+  ListRow,
+  RoundButton,
+  SectionLabel,
+  useWindowSizeClass,
+} from "@/design-system";
 import { t } from "@/i18n";
 import { DealerContactList } from "@/screens/dealers/dealer-contact-list";
 

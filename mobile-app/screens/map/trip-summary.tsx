@@ -1,12 +1,11 @@
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { EnergyBar } from "@/components/trips/energy-bar";
 import { PanelTitle, type PanelToggle } from "@/components/trips/panel-title";
 import { TripFigures } from "@/components/trips/trip-figures";
 import { useStores } from "@/composition/app-context";
-import { SPACE } from "@/design-system";
+import { SPACE, useWindowSizeClass } from "@/design-system";
 import { getPathLengthKm } from "@/domain/geo/geodesy";
 import { estimateTrip, isWithinRange } from "@/domain/trips/trip-energy";
 import { t } from "@/i18n";

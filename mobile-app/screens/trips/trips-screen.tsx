@@ -5,12 +5,19 @@ import { useStore } from "zustand";
 import { useFormatter } from "@/components/common/formatter-context";
 import { GroupedList } from "@/components/common/grouped-list";
 import { StackPage } from "@/components/common/page";
-import { useWindowSizeClass } from "@/components/map/use-window-size-class";
 import { RouteIllustration } from "@/components/trips/route-illustration";
 import { RouteThumbnail } from "@/components/trips/route-thumbnail";
 import { useStores } from "@/composition/app-context";
 import { useSyncStatus } from "@/composition/use-sync-status";
-import { ActionButton, EmptyState, Icon, ListRow, RoundButton, useColors } from "@/design-system";
+import {
+  ActionButton,
+  EmptyState,
+  Icon,
+  ListRow,
+  RoundButton,
+  useColors,
+  useWindowSizeClass,
+} from "@/design-system";
 import { t } from "@/i18n";
 import { useShowMap } from "@/screens/trips/use-show-map";
 import { listTrips } from "@/stores/trips/trip-store";
