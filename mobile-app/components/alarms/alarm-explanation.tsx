@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SEVERITY_APPEARANCE } from "@/components/alarms/severity-appearance";
 import {
   AppText,
@@ -12,6 +12,7 @@ import {
   SPACE,
   Surface,
   useColors,
+  useWindowSizeClass,
 } from "@/design-system";
 import { getAlarmSeverity } from "@/domain/alarms/alarm-definitions";
 import { t } from "@/i18n";
@@ -19,12 +20,9 @@ import { getAlarmWording } from "@/i18n/alarm-wording";
 
 const STEP_ICONS: readonly GlyphName[] = ["looks-one", "looks-two", "looks-3", "looks-4"];
 
-/** In points. On a narrower screen, the headline would push the steps out of view. */
-const MIN_HEADLINE_SCREEN_WIDTH = 360;
-
 export function AlarmExplanation({ code, isActive }: { code: string; isActive: boolean }): ReactElement {
   const colors = useColors();
-  const { width } = useWindowDimensions();
+  const { isNarrow } = useWindowSizeClass();
   const severity = getAlarmSeverity(code);
   const { icon, tone } = SEVERITY_APPEARANCE[severity];
   const { title, explanation, actions } = getAlarmWording(code);
@@ -36,7 +34,7 @@ export function AlarmExplanation({ code, isActive }: { code: string; isActive: b
           <Icon name={icon} size={42} color={colors[tone].accent} />
           <Pill isRaised={isActive} label={`${t(`alarms.severity.${severity}`)} · ${stateText}`} />
         </View>
-        <AppText variant={width < MIN_HEADLINE_SCREEN_WIDTH ? "heading" : "headline"}>{title}</AppText>
+        <AppText variant={isNarrow ? "heading" : "headline"}>{title}</AppText>
         <AppText color={colors.foregroundSecondary}>{explanation}</AppText>
       </Surface>
       <SectionLabel>{t("alarms.whatToDo")}</SectionLabel>

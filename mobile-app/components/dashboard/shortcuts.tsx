@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText, Icon, RADIUS, SPACE, Touchable, useColors } from "@/design-system";
+import { StyleSheet, View } from "react-native";
+import { AppText, Icon, RADIUS, SPACE, Touchable, useColors, useWindowSizeClass } from "@/design-system";
 import { t } from "@/i18n";
 
 const SHORTCUTS = [
@@ -11,9 +11,6 @@ const SHORTCUTS = [
   { route: "Gauges", icon: "show-chart" },
 ] as const;
 
-/** In points, with its gap. Fits the longest label. */
-const MIN_SHORTCUT_WIDTH = 65;
-
 interface ShortcutsProps {
   hasCharts?: boolean;
   onOpen(route: (typeof SHORTCUTS)[number]["route"]): void;
@@ -21,10 +18,10 @@ interface ShortcutsProps {
 
 export function Shortcuts({ hasCharts = false, onOpen }: ShortcutsProps): ReactElement {
   const colors = useColors();
-  const rowWidth = useWindowDimensions().width - 2 * SPACE.margin;
+  const { isNarrow, hasLargeText } = useWindowSizeClass();
   const shortcuts = SHORTCUTS.filter(({ route }) => hasCharts || route !== "Gauges");
-  // A row that must wrap breaks after three, so that no shortcut stands alone.
-  const flexBasis = rowWidth >= shortcuts.length * MIN_SHORTCUT_WIDTH ? 0 : "30%";
+  // Where five shortcuts do not fit one row, it breaks after three.
+  const flexBasis = hasCharts && (isNarrow || hasLargeText) ? "30%" : 0;
   return (
     <View style={styles.row}>
       {shortcuts.map(({ route, icon }) => (

@@ -6,6 +6,8 @@ import { AppText, MetricValue, SPACE, Surface, useColors } from "@/design-system
 import { t } from "@/i18n";
 
 const DIAMETER = 116;
+/** Leaves a margin inside the arc. */
+const MAX_VALUE_WIDTH = 76;
 const SWEEP_DEG = 250;
 
 export function ThrottleGauge({
@@ -20,7 +22,9 @@ export function ThrottleGauge({
   const label = t("dashboard.gauges.throttle");
   return (
     <Surface accessible aria-label={`${label}, ${value} ${unit}`.trim()} style={styles.card}>
-      <AppText variant="label">{label}</AppText>
+      <AppText variant="label" maxFontSizeMultiplier={1.6}>
+        {label}
+      </AppText>
       <View style={styles.dial}>
         {/* The library's animated variant would render from JavaScript on every animation frame. */}
         <CircularProgress
@@ -34,7 +38,12 @@ export function ThrottleGauge({
           backgroundColor={colors.divider}
         >
           {() => (
-            <MetricValue value={value} unit={unit} color={isDimmed ? colors.foregroundTertiary : undefined} />
+            <MetricValue
+              value={value}
+              unit={unit}
+              maxWidth={MAX_VALUE_WIDTH}
+              color={isDimmed ? colors.foregroundTertiary : undefined}
+            />
           )}
         </CircularProgress>
       </View>

@@ -53,7 +53,9 @@ export function HistoryChart({
   return (
     <Surface accessible aria-label={`${label}, ${readout.text}`} style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="label">{cursorText ? `${label} · ${cursorText}` : label}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={1.4}>
+          {cursorText ? `${label} · ${cursorText}` : label}
+        </AppText>
         <MetricValue value={readout.value} unit={readout.unit} />
       </View>
       <View

@@ -1,10 +1,10 @@
 import type { Outing } from "@leeway/contract/outings";
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormatter } from "@/components/common/formatter-context";
 import { RouteThumbnail } from "@/components/trips/route-thumbnail";
-import { type GlyphName, Icon, ListRow, RADIUS, SPACE, useColors } from "@/design-system";
+import { type GlyphName, Icon, ListRow, RADIUS, SPACE, useColors, useWindowSizeClass } from "@/design-system";
 import { getOutingDurationMs } from "@/domain/outing/logbook-figures";
 import { decodeOutingTrack } from "@/domain/outing/outing-track";
 import type { RecordSyncStatus } from "@/domain/sync/record-sync-status";
@@ -12,9 +12,6 @@ import { MS_PER_HOUR } from "@/domain/units/conversions";
 import { t } from "@/i18n";
 
 const THUMBNAIL_SIZE = 60;
-
-/** In points. A narrower row would wrap its third figure. */
-const MIN_SCREEN_WIDTH_WITH_ENERGY = 360;
 
 function OutingThumbnail({ outing }: { outing: Outing }): ReactElement {
   const colors = useColors();
@@ -44,11 +41,12 @@ interface OutingRowProps {
 export function OutingRow({ outing, syncStatus, onPress }: OutingRowProps): ReactElement {
   const colors = useColors();
   const formatter = useFormatter();
-  const { width } = useWindowDimensions();
+  const { isNarrow } = useWindowSizeClass();
   const figures = [
     formatter.formatDistance(outing.distanceKm),
     formatter.formatDuration(getOutingDurationMs(outing) / MS_PER_HOUR),
-    ...(width >= MIN_SCREEN_WIDTH_WITH_ENERGY ? [formatter.formatEnergy(outing.energyKWh)] : []),
+    // A narrow row would wrap a third figure.
+    ...(isNarrow ? [] : [formatter.formatEnergy(outing.energyKWh)]),
   ];
   const statusIcons = (
     <View style={styles.icons}>

@@ -10,7 +10,7 @@ import { useLinkOpener } from "@/composition/use-link-opener";
 import {
   ActionButton,
   AppText,
-  Columns,
+  ButtonRow,
   ListGroup,
   ListRow,
   SectionLabel,
@@ -65,7 +65,7 @@ export function HelpSheet({ onClose }: { onClose(): void }): ReactElement {
         />
       )}
       <SectionLabel>{t("returnAdvice.help.emergency")}</SectionLabel>
-      <Columns>
+      <ButtonRow>
         {EMERGENCY_NUMBERS.map((number) => (
           <ActionButton
             key={number}
@@ -75,7 +75,7 @@ export function HelpSheet({ onClose }: { onClose(): void }): ReactElement {
             onPress={() => openLink((links) => links.openDialer(number))}
           />
         ))}
-      </Columns>
+      </ButtonRow>
       <ListGroup>
         <ListRow icon="public" {...t("returnAdvice.help.phone", { returnObjects: true })} />
         <ListRow icon="cell-tower" {...t("returnAdvice.help.radio", { returnObjects: true })} />

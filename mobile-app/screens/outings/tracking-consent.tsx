@@ -6,7 +6,7 @@ import { useServices, useStores } from "@/composition/app-context";
 import {
   ActionButton,
   AppText,
-  Columns,
+  ButtonRow,
   Icon,
   Notice,
   SPACE,
@@ -69,7 +69,7 @@ export function BatteryWarning({
       <AppText variant="secondary" color={colors.foregroundSecondary}>
         {t("tracking.warning.message", LIMIT)}
       </AppText>
-      <Columns>
+      <ButtonRow>
         <ActionButton isCompact variant="secondary" label={t("tracking.warning.cancel")} onPress={onCancel} />
         <ActionButton
           isCompact
@@ -77,7 +77,7 @@ export function BatteryWarning({
           label={t("tracking.warning.confirm")}
           onPress={onConfirm}
         />
-      </Columns>
+      </ButtonRow>
     </Surface>
   );
 }
