@@ -2,7 +2,7 @@ import type { ForecastStep } from "@leeway/contract/weather";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import type { Formatter } from "@/domain/units/formatter";
-import { findStrongWind, getWindLevel, type StrongWind } from "@/domain/weather/wind";
+import { findStrongWind, type StrongWind } from "@/domain/weather/wind";
 import { t } from "@/i18n";
 
 export interface WindOutlook {
@@ -37,13 +37,12 @@ export function buildWindOutlook(
 ): WindOutlook | null {
   const strongWind = findStrongWind(steps, nowMs, endMs);
   if (!strongWind) return null;
-  const warningSteps = steps.filter((step) => getWindLevel(step) === "warning");
-  const { level, startMs, peakKmh } = findStrongWind(warningSteps, nowMs, endMs) ?? strongWind;
+  const { level, startMs, earlierCautionMs, peakKmh } = strongWind;
   return {
     level,
     title: describeOnset(level, startMs, formatter, nowMs),
     peakSpeed: formatter.formatSpeed(peakKmh, 0).text,
     earlierCaution:
-      strongWind.startMs < startMs ? describeOnset("caution", strongWind.startMs, formatter, nowMs) : null,
+      earlierCautionMs === null ? null : describeOnset("caution", earlierCautionMs, formatter, nowMs),
   };
 }

@@ -9,8 +9,10 @@ export type WindLevel = "normal" | "caution" | "warning";
 
 export interface StrongWind {
   level: Exclude<WindLevel, "normal">;
-  /** The first step with a caution or a warning. It can have started before the period. */
+  /** The first step at `level`. It can have started before the period. */
   startMs: number;
+  /** The start of a caution that precedes a warning. */
+  earlierCautionMs: number | null;
   /** The highest wind or gust of the period. */
   peakKmh: number;
 }
@@ -42,8 +44,14 @@ export function findStrongWind(
   const strongSteps = listStepsBetween(steps, startMs, endMs).filter(
     (step) => getWindLevel(step) !== "normal",
   );
-  const [firstStep] = strongSteps;
   const level = getHighestWindLevel(strongSteps);
-  if (!firstStep || level === "normal") return null;
-  return { level, startMs: Date.parse(firstStep.ts), peakKmh: Math.max(...strongSteps.map(getPeakWindKmh)) };
+  const [firstStep] = strongSteps;
+  const onsetStep = strongSteps.find((step) => getWindLevel(step) === level);
+  if (!firstStep || !onsetStep || level === "normal") return null;
+  return {
+    level,
+    startMs: Date.parse(onsetStep.ts),
+    earlierCautionMs: firstStep === onsetStep ? null : Date.parse(firstStep.ts),
+    peakKmh: Math.max(...strongSteps.map(getPeakWindKmh)),
+  };
 }

@@ -48,12 +48,13 @@ describe("wind levels", () => {
     expect(getWindLevel(buildStep(9, windKn, gustKn))).toBe(expected);
   });
 
-  it("reports the first strong step with the period's highest level and peak", () => {
+  it("reports a warning with its own start, and the caution before it", () => {
     const steps = [buildStep(9), buildStep(12, 16), buildStep(15, 12, 25)];
 
     expect(findStrongWind(steps, getTimeMs(10), getTimeMs(16))).toEqual({
       level: "warning",
-      startMs: getTimeMs(12),
+      startMs: getTimeMs(15),
+      earlierCautionMs: getTimeMs(12),
       peakKmh: expect.closeTo(25 * 1.852),
     });
   });
