@@ -14,17 +14,17 @@ import { purgeExpiredRows } from "./purge-expired-rows";
 import { createPostgresRateLimiters } from "./rate-limits/postgres-rate-limiters";
 
 /** Shorter than the app's 10 s timeout, so that the app receives the 503. */
-const QUERY_TIMEOUT_MS = 8_000;
+const DATABASE_CLIENT_TIMEOUT_MS = 8_000;
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 const PURGE_INTERVAL_MS = 3_600_000;
 
 async function startServer(): Promise<void> {
   const config = readConfig(process.env);
   const logger = pino({ level: config.LOG_LEVEL });
-  // This also applies pending migrations, on a pool without the query timeout.
+  // This also applies pending migrations, on a pool without the client timeout.
   await runWithDatabase(purgeExpiredRows);
 
-  const database = connectDatabase(config.DATABASE_URL, QUERY_TIMEOUT_MS);
+  const database = connectDatabase(config.DATABASE_URL, DATABASE_CLIENT_TIMEOUT_MS);
   const repositories = createPostgresRepositories(database);
   const api = createApi({
     repositories,

@@ -1,10 +1,13 @@
 import { and, eq, lt, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { prepareQuery } from "../database/prepared-query";
-import type { SessionRepository, SignInCodeRepository } from "./repository";
+import type { SessionRepository, SignInCodeRepository, StoredSession } from "./repository";
 import { sessions, signInCodes } from "./tables";
 
-export const SELECT_SESSION = `select user_id as "userId", last_used_at as "lastUsedAt" from sessions where token_hash = $1`;
+/** `to_json` returns the timestamp in ISO 8601. */
+export const SELECT_SESSION = `
+  select token_hash as "tokenHash", user_id as "userId", to_json(last_used_at) as "lastUsedAt"
+  from sessions where token_hash = $1`;
 
 export function createPostgresSignInCodeRepository(database: Database): SignInCodeRepository {
   return {
@@ -35,19 +38,15 @@ export function createPostgresSignInCodeRepository(database: Database): SignInCo
 }
 
 export function createPostgresSessionRepository(database: Database): SessionRepository {
-  const selectSession = prepareQuery<{ userId: string; lastUsedAt: Date }>(
-    database,
-    "select_session",
-    SELECT_SESSION,
-  );
+  const selectSession = prepareQuery<StoredSession>(database, "select_session", SELECT_SESSION);
 
   return {
     async insert(session) {
       await database.insert(sessions).values(session);
     },
     async find(tokenHash) {
-      const [row] = await selectSession(tokenHash);
-      return row && { tokenHash, userId: row.userId, lastUsedAt: row.lastUsedAt.toISOString() };
+      const [session] = await selectSession(tokenHash);
+      return session;
     },
     async setLastUsedAt(tokenHash, lastUsedAt) {
       await database.update(sessions).set({ lastUsedAt }).where(eq(sessions.tokenHash, tokenHash));

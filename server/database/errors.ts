@@ -5,8 +5,7 @@ const UNAVAILABLE_CODE =
   /^(ECONN[A-Z]+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08\w{3}|53\w{3}|57P0\d|55000|25006)$/;
 
 /** node-postgres raises these without a code. */
-const UNAVAILABLE_MESSAGE =
-  /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
+const UNAVAILABLE_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
 
 const FOREIGN_KEY_VIOLATION_CODE = "23503";
 const INVALID_TIMESTAMP_CODE = /^2200[789]$/;

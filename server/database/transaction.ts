@@ -6,7 +6,7 @@ export type Transaction = Omit<NodePgDatabase, "transaction">;
 
 /**
  * Use this in a request instead of `database.transaction`, which never releases a connection that
- * fails at BEGIN, and returns one to the pool whose ROLLBACK timed out.
+ * fails at BEGIN, and returns one to the pool whose ROLLBACK failed.
  */
 export async function runTransaction<T>(
   database: Database,

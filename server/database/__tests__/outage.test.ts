@@ -10,9 +10,9 @@ const UNAVAILABLE_RESPONSE = { status: 503, body: { code: "database_unavailable"
 
 const context = setUpTestDatabase();
 
-async function connectThroughProxy(queryTimeoutMs?: number) {
+async function connectThroughProxy(clientTimeoutMs?: number) {
   const proxy = await startTcpProxy(context.url, POSTGRES_PORT);
-  const database = connectDatabase(proxy.url, queryTimeoutMs);
+  const database = connectDatabase(proxy.url, clientTimeoutMs);
   onTestFinished(() => database.$client.end());
   return { proxy, database, api: createPostgresTestApi(database) };
 }
@@ -53,6 +53,20 @@ it("answers 503 when the database stops responding", async () => {
   proxy.mode = "unresponsive";
 
   expect(await api.request("GET", "/health")).toMatchObject(UNAVAILABLE_RESPONSE);
+});
+
+it("answers 503 when the database stops responding in a transaction", async () => {
+  const { proxy, api } = await connectThroughProxy(3_000);
+  const owner = await api.signIn();
+  const { users } = api.repositories;
+  const updateUser = users.update;
+  users.update = (id, change) =>
+    updateUser(id, (user) => {
+      proxy.mode = "unresponsive";
+      return change(user);
+    });
+
+  expect(await owner.request("PATCH", "/account", { units: "nautical" })).toMatchObject(UNAVAILABLE_RESPONSE);
 });
 
 it("removes a connection from the pool that fails at the start of a transaction", async () => {
