@@ -4,7 +4,7 @@ import { idSchema, timestampSchema, versionSchema } from "./fields";
 
 export const firmwareTargetSchema = z.enum(["control", "module"]);
 
-/** `GET /firmware/latest?model=` lists at most one per target. `GET /firmware/:id/image` returns the bytes. */
+/** `GET /firmware/latest?model=` lists at most one per target. `GET /firmware/images/:id` returns the bytes. */
 export const firmwareReleaseSchema = z.object({
   id: idSchema,
   target: firmwareTargetSchema,

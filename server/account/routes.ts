@@ -20,7 +20,7 @@ export function createAccountRoutes({ repositories }: ApiDependencies): Router {
   router.openapi(
     { ...route, method: "get", summary: "Read the account", responses: userResponses },
     async (context) => {
-      const user = await requireUser(repositories.users, context.var.userId);
+      const user = await requireUser(repositories.users, context.get("userId"));
       return context.json(serializeUser(user), 200);
     },
   );
@@ -35,7 +35,7 @@ export function createAccountRoutes({ repositories }: ApiDependencies): Router {
     },
     async (context) => {
       const patch = context.req.valid("json");
-      const user = await repositories.users.update(context.var.userId, (stored) =>
+      const user = await repositories.users.update(context.get("userId"), (stored) =>
         applyFieldPatch(stored, patch),
       );
       if (!user) throw createSessionEndedError();
@@ -51,7 +51,7 @@ export function createAccountRoutes({ repositories }: ApiDependencies): Router {
       responses: { 204: { description: "Deleted" }, ...ERROR_RESPONSES },
     },
     async (context) => {
-      await repositories.users.delete(context.var.userId);
+      await repositories.users.delete(context.get("userId"));
       return context.body(null, 204);
     },
   );

@@ -61,7 +61,7 @@ export function createAuthRoutes(dependencies: ApiDependencies): Router {
       responses: { 204: { description: "Revoked" }, ...ERROR_RESPONSES },
     },
     async (context) => {
-      await repositories.sessions.delete(context.var.tokenHash);
+      await repositories.sessions.delete(context.get("tokenHash"));
       return context.body(null, 204);
     },
   );

@@ -16,7 +16,7 @@ export function createContactRoutes(dependencies: ApiDependencies): Router {
       responses: { 204: { description: "The mail server has accepted the message" }, ...ERROR_RESPONSES },
     },
     async (context) => {
-      await sendContactMessage(dependencies, context.var.userId, context.req.valid("json"));
+      await sendContactMessage(dependencies, context.get("userId"), context.req.valid("json"));
       return context.body(null, 204);
     },
   );

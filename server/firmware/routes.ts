@@ -47,7 +47,7 @@ export function createFirmwareRoutes({ repositories: { firmware, sessions } }: A
     {
       ...ownerAccess,
       method: "get",
-      path: "/firmware/{id}/image",
+      path: "/firmware/images/{id}",
       summary: "Download a release's image",
       request: { params: idParamsSchema },
       responses: { 200: { description: "The image, as application/octet-stream" }, ...ERROR_RESPONSES },

@@ -45,7 +45,7 @@ export function createPasskeyRoutes(dependencies: ApiDependencies): Router {
     },
     async (context) => {
       await rateLimiters.passkeyRequestsPerIp.consume(getClientIp(context, config.TRUSTED_PROXY_COUNT));
-      return context.json(await startRegistration(dependencies, context.var.userId), 200);
+      return context.json(await startRegistration(dependencies, context.get("userId")), 200);
     },
   );
 
@@ -59,7 +59,11 @@ export function createPasskeyRoutes(dependencies: ApiDependencies): Router {
       responses: { 201: describeJsonResponse(passkeySchema, "The passkey"), ...ERROR_RESPONSES },
     },
     async (context) => {
-      const passkey = await finishRegistration(dependencies, context.var.userId, context.req.valid("json"));
+      const passkey = await finishRegistration(
+        dependencies,
+        context.get("userId"),
+        context.req.valid("json"),
+      );
       return context.json(serializePasskey(passkey), 201);
     },
   );
@@ -101,7 +105,7 @@ export function createPasskeyRoutes(dependencies: ApiDependencies): Router {
       responses: { 200: describeJsonResponse(passkeySchema.array(), "Oldest first"), ...ERROR_RESPONSES },
     },
     async (context) =>
-      context.json((await repositories.passkeys.list(context.var.userId)).map(serializePasskey), 200),
+      context.json((await repositories.passkeys.list(context.get("userId"))).map(serializePasskey), 200),
   );
 
   router.openapi(
@@ -114,7 +118,10 @@ export function createPasskeyRoutes(dependencies: ApiDependencies): Router {
       responses: { 204: { description: "Removed" }, ...ERROR_RESPONSES },
     },
     async (context) => {
-      const isDeleted = await repositories.passkeys.delete(context.var.userId, context.req.valid("param").id);
+      const isDeleted = await repositories.passkeys.delete(
+        context.get("userId"),
+        context.req.valid("param").id,
+      );
       if (!isDeleted) throw createNotFoundError();
       return context.body(null, 204);
     },

@@ -30,7 +30,7 @@ export function createProductRoutes({ repositories: { products, sessions } }: Ap
       summary: "List the products",
       responses: { 200: describeJsonResponse(productSchema.array(), "Oldest first"), ...ERROR_RESPONSES },
     },
-    async (context) => context.json((await products.list(context.var.userId)).map(serializeProduct), 200),
+    async (context) => context.json((await products.list(context.get("userId"))).map(serializeProduct), 200),
   );
 
   router.openapi(
@@ -43,7 +43,7 @@ export function createProductRoutes({ repositories: { products, sessions } }: Ap
       responses: { 201: describeJsonResponse(productSchema, "The product"), ...ERROR_RESPONSES },
     },
     async (context) => {
-      const product = await addProduct(products, context.var.userId, context.req.valid("json"));
+      const product = await addProduct(products, context.get("userId"), context.req.valid("json"));
       return context.json(serializeProduct(product), 201);
     },
   );
@@ -58,7 +58,7 @@ export function createProductRoutes({ repositories: { products, sessions } }: Ap
       responses: { 200: describeJsonResponse(productSchema, "The product"), ...ERROR_RESPONSES },
     },
     async (context) => {
-      const product = await products.update(context.var.userId, context.req.valid("param").id, (stored) =>
+      const product = await products.update(context.get("userId"), context.req.valid("param").id, (stored) =>
         applyFieldPatch(stored, context.req.valid("json")),
       );
       if (!product) throw createNotFoundError();
@@ -76,11 +76,15 @@ export function createProductRoutes({ repositories: { products, sessions } }: Ap
       responses: { 204: { description: "Deleted" }, ...ERROR_RESPONSES },
     },
     async (context) => {
-      const product = await products.update(context.var.userId, context.req.valid("param").id, (stored) => ({
-        ...stored,
-        moduleId: null,
-        isDeleted: true,
-      }));
+      const product = await products.update(
+        context.get("userId"),
+        context.req.valid("param").id,
+        (stored) => ({
+          ...stored,
+          moduleId: null,
+          isDeleted: true,
+        }),
+      );
       if (!product) throw createNotFoundError();
       return context.body(null, 204);
     },

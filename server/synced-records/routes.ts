@@ -51,7 +51,7 @@ export function createSyncedRecordRoutes(
     (context) =>
       createListResponse(
         syncedRecords,
-        { userId: context.var.userId, collection },
+        { userId: context.get("userId"), collection },
         {
           etag: context.req.header("if-none-match"),
           acceptsChanges: context.req.header("a-im") === LIST_CHANGES.manipulation,
@@ -69,7 +69,7 @@ export function createSyncedRecordRoutes(
       responses: WRITE_RESPONSES,
     },
     async (context) => {
-      const { userId } = context.var;
+      const userId = context.get("userId");
       const record = context.req.valid("json");
       if (record.id !== context.req.valid("param").id) {
         throw new ApiError(400, "invalid_input", "The id in the body differs from the id in the path.");
@@ -95,7 +95,7 @@ export function createSyncedRecordRoutes(
       responses: WRITE_RESPONSES,
     },
     async (context) => {
-      const { userId } = context.var;
+      const userId = context.get("userId");
       const { updatedAt } = context.req.valid("query");
       await syncedRecords.write({ userId, collection }, context.req.valid("param").id, (writeContext) =>
         decideWrite(definition, writeContext, { userId, json: null, updatedAt }),

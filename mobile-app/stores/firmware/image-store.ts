@@ -48,7 +48,7 @@ export function createImageStore(
     options: DownloadOptions,
   ): Promise<Uint8Array> {
     const requestingSession = session.getState();
-    const request = { ...session.api.describeDownload(`/firmware/${release.id}/image`), ...options };
+    const request = { ...session.api.describeDownload(`/firmware/images/${release.id}`), ...options };
     const result = await files.download(path, request).catch(() => {
       throw new FirmwareError("storageFull");
     });

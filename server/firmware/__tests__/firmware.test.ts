@@ -49,7 +49,7 @@ describeApi("firmware", (api) => {
   it("serves an image of the maximum size with the published checksum", async () => {
     const { id, sha256 } = await publishUpload({ image: randomBytes(LIMITS.firmwareImageBytes) });
 
-    const { response } = await requestAsOwner(`/firmware/${id}/image`);
+    const { response } = await requestAsOwner(`/firmware/images/${id}`);
 
     expect(
       createHash("sha256")
@@ -59,7 +59,7 @@ describeApi("firmware", (api) => {
   });
 
   it("answers an unknown image id with 404", async () => {
-    expect((await requestAsOwner(`/firmware/${randomUUID()}/image`)).status).toBe(404);
+    expect((await requestAsOwner(`/firmware/images/${randomUUID()}`)).status).toBe(404);
   });
 
   it("refuses to replace the image of a published version", async () => {
