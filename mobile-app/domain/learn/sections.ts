@@ -13,12 +13,13 @@ export interface ArticleSection {
   markdown: string;
 }
 
-/** Drops images and markup, and separates table cells with a middle dot. */
+/** Drops images and markup, and separates table cells and unpunctuated list items with a middle dot. */
 export function extractPlainText(markdown: string): string {
   return markdown
     .replace(/!\[[^\]]*\]\([^)]*\)/g, "")
     .replace(/\[([^\]]*)\]\([^)]*\)/g, "$1")
     .replace(/^\|[-:| ]+$/gm, "")
+    .replace(/(?<=[^\s.:!?])\n(?= *(?:- |\d+\. ))/g, " ·\n")
     .replace(/^ *(?:[>|]|- |\d+\. )|[*`]/gm, "")
     .replace(/\|/g, "·")
     .replace(/\s+/g, " ")

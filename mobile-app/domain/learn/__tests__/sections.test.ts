@@ -35,3 +35,9 @@ it("separates the cells of a table", () => {
 
   expect(extractPlainText(markdown)).toBe("Code · Alarm · B12 · Low ·");
 });
+
+it("separates list items that end without punctuation", () => {
+  const markdown = "Bring:\n\n- A paddle\n- The spare key.\n- An anchor";
+
+  expect(extractPlainText(markdown)).toBe("Bring: A paddle · The spare key. An anchor");
+});
