@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { useHighlightColor, Water } from "@/components/illustrations/shapes";
+import { Water } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function MessageIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="energy">
-      <Circle cx={304} cy={46} r={22} fill={highlightColor} />
+      <Circle cx={304} cy={46} r={22} fill={colors.highlight} />
       <Water level={136} />
       <G transform="rotate(-8 190 78)" strokeWidth={6} strokeLinecap="round" strokeLinejoin="round">
         <Path d="M84 58h32M62 78h54M92 98h24" stroke={colors.energy.accent} />

@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
-import { useHighlightColor } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function PasskeyIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="water">
-      <Circle cx={118} cy={95} r={66} fill={highlightColor} />
+      <Circle cx={118} cy={95} r={66} fill={colors.highlight} />
       <Path d="M150 84h122l14 11-14 11h-8v22h-18v-22h-12v14h-18v-14h-66z" fill={colors.foreground} />
       <Circle cx={118} cy={95} r={44} fill={colors.foreground} />
       <Path

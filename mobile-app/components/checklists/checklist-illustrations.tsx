@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { Boat, Hills, useHighlightColor, Water } from "@/components/illustrations/shapes";
+import { Boat, Hills, Water } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 const CLIPBOARD_LINE_OFFSETS = [36, 66, 96];
@@ -42,7 +42,7 @@ export function BlankListIllustration(): ReactElement {
   const colors = useColors();
   return (
     <IllustrationFrame tone="warning">
-      <Circle cx={56} cy={52} r={24} fill={useHighlightColor()} />
+      <Circle cx={56} cy={52} r={24} fill={colors.highlight} />
       <Water level={140} />
       <Clipboard transform="translate(118 40) rotate(-5)" isChecked={false} />
       <G transform="translate(276 44) rotate(24)">
@@ -54,9 +54,10 @@ export function BlankListIllustration(): ReactElement {
 }
 
 export function CompletedListIllustration(): ReactElement {
+  const colors = useColors();
   return (
     <IllustrationFrame tone="warning">
-      <Circle cx={192} cy={70} r={20} fill={useHighlightColor()} />
+      <Circle cx={192} cy={70} r={20} fill={colors.highlight} />
       <Hills level={124} />
       <Water level={124} />
       <Boat transform="translate(52 130) scale(0.8)" />
@@ -66,10 +67,10 @@ export function CompletedListIllustration(): ReactElement {
 }
 
 export function CalendarIllustration(): ReactElement {
-  const { card, foreground, foregroundTertiary } = useColors();
+  const { card, foreground, foregroundTertiary, highlight } = useColors();
   return (
     <IllustrationFrame tone="energy">
-      <Circle cx={298} cy={50} r={24} fill={useHighlightColor()} />
+      <Circle cx={298} cy={50} r={24} fill={highlight} />
       <Water level={140} />
       <Rect x={115} y={40} width={130} height={116} rx={14} fill={card} stroke={foreground} strokeWidth={5} />
       <Path d="M115 72V54q0-14 14-14h102q14 0 14 14v18z" fill={foreground} />

@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
-import { Hills, useHighlightColor, Water } from "@/components/illustrations/shapes";
+import { Hills, Water } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function ShopIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="warning">
-      <Circle cx={48} cy={42} r={20} fill={highlightColor} />
+      <Circle cx={48} cy={42} r={20} fill={colors.highlight} />
       <Hills level={131} />
       <Water level={130} />
       <Rect x={190} y={62} width={112} height={62} fill={colors.card} />

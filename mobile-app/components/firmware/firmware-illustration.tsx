@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
-import { useHighlightColor } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 const VARIANTS = {
@@ -11,14 +10,13 @@ const VARIANTS = {
 /** A microchip with a tick or a padlock. */
 export function FirmwareIllustration({ variant }: { variant: keyof typeof VARIANTS }): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   const { tone, symbolPath } = VARIANTS[variant];
   const line = { fill: "none", strokeWidth: 7, strokeLinecap: "round", strokeLinejoin: "round" } as const;
   return (
     <IllustrationFrame tone={tone}>
       <Path
         d="M106 71H78L54 47H20M106 95H36M106 119H78l-24 24H20M254 71h28l24-24h34M254 95h70M254 119h28l24 24h34"
-        stroke={highlightColor}
+        stroke={colors.highlight}
         {...line}
       />
       <Path

@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
-import { useHighlightColor, Water } from "@/components/illustrations/shapes";
+import { Water } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function BellIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="energy">
-      <Circle cx={64} cy={56} r={24} fill={highlightColor} />
+      <Circle cx={64} cy={56} r={24} fill={colors.highlight} />
       <Water level={136} />
       <Circle cx={180} cy={126} r={10} fill={colors.foreground} />
       <Path

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { Circle } from "react-native-svg";
-import { Boat, Hills, useHighlightColor, Water } from "@/components/illustrations/shapes";
-import { IllustrationFrame } from "@/design-system";
+import { Boat, Hills, Water } from "@/components/illustrations/shapes";
+import { IllustrationFrame, useColors } from "@/design-system";
 
 export function BoatIllustration(): ReactElement {
-  const highlightColor = useHighlightColor();
+  const colors = useColors();
   return (
     <IllustrationFrame tone="warning">
-      <Circle cx={290} cy={58} r={30} fill={highlightColor} />
+      <Circle cx={290} cy={58} r={30} fill={colors.highlight} />
       <Hills level={119} />
       <Water level={118} />
       <Boat transform="translate(104 122)" />

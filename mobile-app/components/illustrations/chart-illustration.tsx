@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
-import { useHighlightColor } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function ChartIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="water">
       <Rect x={70} y={30} width={220} height={130} rx={20} fill={colors.card} />
@@ -25,7 +23,7 @@ export function ChartIllustration(): ReactElement {
         strokeLinecap="round"
         strokeDasharray="1 12"
       />
-      <Circle cx={318} cy={40} r={12} fill={highlightColor} />
+      <Circle cx={318} cy={40} r={12} fill={colors.highlight} />
     </IllustrationFrame>
   );
 }

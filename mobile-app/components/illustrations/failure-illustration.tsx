@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
 import { Circle } from "react-native-svg";
-import { useHighlightColor, Water } from "@/components/illustrations/shapes";
+import { Water } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function FailureIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="warning">
       <Water level={122} />
-      <Circle cx={180} cy={92} r={46} fill="none" stroke={highlightColor} strokeWidth={28} />
+      <Circle cx={180} cy={92} r={46} fill="none" stroke={colors.highlight} strokeWidth={28} />
       <Circle
         cx={180}
         cy={92}

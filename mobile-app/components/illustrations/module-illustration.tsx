@@ -1,17 +1,15 @@
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
-import { useHighlightColor } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function ModuleIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="water">
       <Path
         d="M106 62a52 52 0 0 0 0 66M84 44a80 80 0 0 0 0 102M254 62a52 52 0 0 1 0 66M276 44a80 80 0 0 1 0 102"
         fill="none"
-        stroke={highlightColor}
+        stroke={colors.highlight}
         strokeWidth={6}
         strokeLinecap="round"
       />

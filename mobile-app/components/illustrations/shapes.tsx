@@ -1,25 +1,16 @@
 import type { ReactElement } from "react";
 import { Ellipse, G, Path, Rect } from "react-native-svg";
-import { useColors, useColorThemeName } from "@/design-system";
-
-/** The colour of suns, clouds and foam: white by day, and dim at night. */
-export function useHighlightColor(): string {
-  const colors = useColors();
-  return { day: colors.card, dark: colors.foregroundTertiary, night: `${colors.foreground}55` }[
-    useColorThemeName()
-  ];
-}
+import { useColors } from "@/design-system";
 
 /** Fills the view box below `level`. */
 export function Water({ level }: { level: number }): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <G transform={`translate(0 ${level})`}>
       <Rect width={360} height={190} fill={colors.water.fill} />
       <Path
         d="M18 22h34M34 36h28M262 20h62M150 42h76M292 36h44"
-        stroke={highlightColor}
+        stroke={colors.highlight}
         strokeWidth={3.5}
         strokeLinecap="round"
       />

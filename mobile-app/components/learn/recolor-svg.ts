@@ -2,10 +2,11 @@ import { type ColorThemeName, THEMES, type ThemeColors } from "@/design-system";
 
 /** The colours that an image may use. No two have the same value in the day theme. */
 function listImageColors(colors: ThemeColors): string[] {
-  const { background, card, divider, foreground, foregroundSecondary, foregroundTertiary } = colors;
+  const { background, card, divider, highlight, foreground, foregroundSecondary, foregroundTertiary } =
+    colors;
   const tones = [colors.energy, colors.water, colors.warning, colors.danger];
   return [
-    ...[background, card, divider, foreground, foregroundSecondary, foregroundTertiary],
+    ...[background, card, divider, highlight, foreground, foregroundSecondary, foregroundTertiary],
     ...tones.flatMap(({ fill, accent }) => [fill, accent]),
   ];
 }

@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { Circle, Ellipse, Path } from "react-native-svg";
-import { Hills, useHighlightColor, Water } from "@/components/illustrations/shapes";
+import { Hills, Water } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function PinIllustration(): ReactElement {
   const colors = useColors();
-  const highlightColor = useHighlightColor();
   return (
     <IllustrationFrame tone="warning">
-      <Circle cx={308} cy={46} r={22} fill={highlightColor} />
+      <Circle cx={308} cy={46} r={22} fill={colors.highlight} />
       <Hills level={113} />
       <Water level={112} />
       <Ellipse cx={204} cy={140} rx={40} ry={9} fill="none" stroke={colors.water.accent} strokeWidth={3.5} />

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
-import { useHighlightColor } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 export function LogbookIllustration(): ReactElement {
   const colors = useColors();
   return (
     <IllustrationFrame tone="energy">
-      <Circle cx={322} cy={38} r={14} fill={useHighlightColor()} />
+      <Circle cx={322} cy={38} r={14} fill={colors.highlight} />
       <Rect x={66} y={34} width={228} height={130} rx={16} fill={colors.foreground} />
       <Rect x={73} y={27} width={106} height={129} rx={12} fill={colors.card} />
       <Rect x={181} y={27} width={106} height={129} rx={12} fill={colors.card} />

@@ -2,15 +2,14 @@ import type { Product } from "@leeway/contract/products";
 import type { ReactElement } from "react";
 import { Circle, Ellipse, Path, Rect } from "react-native-svg";
 import { ModuleIllustration } from "@/components/illustrations/module-illustration";
-import { Hills, useHighlightColor, Water } from "@/components/illustrations/shapes";
+import { Hills, Water } from "@/components/illustrations/shapes";
 import { IllustrationFrame, useColors } from "@/design-system";
 
 function OutboardIllustration(): ReactElement {
-  const { foreground, water, energy } = useColors();
-  const highlightColor = useHighlightColor();
+  const { foreground, water, energy, highlight } = useColors();
   return (
     <IllustrationFrame tone="warning">
-      <Circle cx={62} cy={48} r={24} fill={highlightColor} />
+      <Circle cx={62} cy={48} r={24} fill={highlight} />
       <Hills level={119} />
       <Water level={118} />
       <Path d="M222 88h138v58H232z" fill={foreground} />
@@ -29,11 +28,10 @@ function OutboardIllustration(): ReactElement {
 }
 
 function BatteryIllustration(): ReactElement {
-  const { foreground, energy } = useColors();
-  const highlightColor = useHighlightColor();
+  const { foreground, energy, highlight } = useColors();
   return (
     <IllustrationFrame tone="energy">
-      <Circle cx={180} cy={100} r={112} fill={highlightColor} opacity={0.45} />
+      <Circle cx={180} cy={100} r={112} fill={highlight} opacity={0.45} />
       <Path
         d="M150 60V46a8 8 0 0 1 8-8h44a8 8 0 0 1 8 8v14"
         fill="none"

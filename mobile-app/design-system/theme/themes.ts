@@ -23,6 +23,8 @@ export interface ThemeColors extends Record<Tone, ToneColors> {
   critical: string;
   criticalForeground: string;
   scrim: string;
+  /** Suns, clouds and foam in illustrations. */
+  highlight: string;
   mapLand: string;
   mapWater: string;
 }
@@ -41,6 +43,7 @@ export const THEMES: Record<ColorThemeName, ThemeColors> = {
     critical: "#C62818",
     criticalForeground: "#FFFFFF",
     scrim: "#0B141873",
+    highlight: "#FDFEFE",
     mapLand: "#ECEADF",
     mapWater: "#BFE0EE",
     neutral: { fill: "#EFF1F0", accent: "#0B1418" },
@@ -62,6 +65,7 @@ export const THEMES: Record<ColorThemeName, ThemeColors> = {
     critical: "#C62818",
     criticalForeground: "#FFFFFF",
     scrim: "#000000B3",
+    highlight: "#9CABB3",
     mapLand: "#1A2429",
     mapWater: "#0C2F3F",
     neutral: { fill: "#0B1216", accent: "#FFFFFF" },
@@ -84,6 +88,7 @@ export const THEMES: Record<ColorThemeName, ThemeColors> = {
     critical: "#F5503F",
     criticalForeground: "#000000",
     scrim: "#000000CC",
+    highlight: "#FF5A4A55",
     mapLand: "#140303",
     mapWater: "#000000",
     neutral: { fill: "#000000", accent: "#FF5A4A" },
