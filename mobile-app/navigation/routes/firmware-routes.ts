@@ -1,3 +1,0 @@
-import { FirmwareUpdateScreen } from "@/screens/firmware/firmware-update-screen";
-
-export const FIRMWARE_ROUTES = { FirmwareUpdate: FirmwareUpdateScreen };
