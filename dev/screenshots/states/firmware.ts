@@ -40,7 +40,9 @@ function createState(name: string, ...steps: ((app: AppDriver) => Promise<unknow
   };
 }
 
-const connect = (app: AppDriver): Promise<void> => app.connect({ throttlePct: 0 });
+function connectAtRest(app: AppDriver): Promise<void> {
+  return app.connect({ throttlePct: 0 });
+}
 const openScreen = (app: AppDriver): Promise<void> => app.navigate("FirmwareUpdate");
 
 export const STATES: ScreenshotState[] = [
@@ -56,11 +58,11 @@ export const STATES: ScreenshotState[] = [
     const productId = await app.page.evaluate(() => preview.stores.products.add("Leeway 1", "LW01B7C3D9").id);
     await app.navigate("FirmwareUpdate", { productId });
   }),
-  createState("loading", connect, async (app) => {
+  createState("loading", connectAtRest, async (app) => {
     app.backend.fakeApi.switches.delayMs = 9_000;
     await openScreen(app);
   }),
-  createState("offline", connect, (app) => app.setOnline(false), openScreen),
+  createState("offline", connectAtRest, (app) => app.setOnline(false), openScreen),
   createState("available", openUpdates),
   createState("saved-offline", openUpdates, async (app) => {
     await app.press("Download both");
@@ -79,7 +81,7 @@ export const STATES: ScreenshotState[] = [
     await app.waitForText("Outboard not connected");
     await app.scrollToEnd();
   }),
-  createState("other-outboard", connect, async (app) => {
+  createState("other-outboard", connectAtRest, async (app) => {
     const productId = await app.page.evaluate(async (module) => {
       const { products, pairings, connection } = preview.stores;
       const firstId = pairings.getState().activeOutboard?.id;

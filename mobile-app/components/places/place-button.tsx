@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { AppText, Icon, RADIUS, SPACE, Touchable, useColors } from "@/design-system";
+import { AppText, Icon, MAX_HEADER_FONT_SCALE, RADIUS, SPACE, Touchable, useColors } from "@/design-system";
 import { t } from "@/i18n";
 
 /** The margins, the back button and the gaps of the header row. */
 const HEADER_FRAME_WIDTH = 100;
 /** A one-word title, at the default text size. */
 const TITLE_WIDTH = 106;
-const MAX_TITLE_SCALE = 1.4;
 
 interface PlaceButtonProps {
   /** Null for the phone's position; undefined while there is no place. */
@@ -18,7 +17,7 @@ interface PlaceButtonProps {
 /** Names the place that a screen is about, in its header. */
 export function PlaceButton({ name, onPress }: PlaceButtonProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const maxWidth = width - HEADER_FRAME_WIDTH - TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE);
+  const maxWidth = width - HEADER_FRAME_WIDTH - TITLE_WIDTH * Math.min(fontScale, MAX_HEADER_FONT_SCALE);
   const label = name === null ? t("places.position") : name;
   return (
     <Touchable

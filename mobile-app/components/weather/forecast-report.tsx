@@ -1,6 +1,6 @@
 import type { ForecastStep } from "@leeway/contract/weather";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { DataCredit } from "@/components/common/data-credit";
 import { describeInstant } from "@/components/common/describe-instant";
 import { useFormatter } from "@/components/common/formatter-context";
 import { CurrentConditions } from "@/components/weather/current-conditions";
@@ -13,7 +13,7 @@ import {
   buildWindNotice,
   type StepViewModel,
 } from "@/components/weather/weather-view-model";
-import { AppText, ListGroup, Notice, SectionLabel, SPACE } from "@/design-system";
+import { ListGroup, Notice, SectionLabel } from "@/design-system";
 import { type Forecast, findCurrentStep } from "@/domain/weather/forecast";
 import { getDaylight, groupStepsByDay } from "@/domain/weather/forecast-days";
 import { t } from "@/i18n";
@@ -53,11 +53,7 @@ export function ForecastReport({ forecast, nowMs }: { forecast: Forecast; nowMs:
           </ListGroup>
         </>
       )}
-      <AppText variant="caption" style={styles.credit}>
-        {t("weather.credit")}
-      </AppText>
+      <DataCredit text={t("weather.credit")} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ credit: { marginTop: SPACE.xs, textAlign: "center" } });

@@ -8,8 +8,8 @@ import {
 import { type ReactElement, useState } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { NewItemField } from "@/components/checklists/new-item-field";
-import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
 import { describeError } from "@/components/common/describe-error";
+import { DiscardTextSheet } from "@/components/common/discard-text-sheet";
 import { useStores } from "@/composition/app-context";
 import { ActionButton, playLightHaptic } from "@/design-system";
 import { t } from "@/i18n";
@@ -48,13 +48,9 @@ export function EditorFooter({ template: { id, items } }: { template: ChecklistT
         />
       )}
       {blockedAction && (
-        <ConfirmationSheet
-          isDestructive
-          title={t("common.discardText.title")}
+        <DiscardTextSheet
           message={t("checklists.editor.discardMessage")}
-          confirmLabel={t("common.discardText.discard")}
-          cancelLabel={t("common.discardText.keep")}
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onDiscard={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
       )}

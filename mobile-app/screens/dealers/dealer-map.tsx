@@ -1,13 +1,13 @@
 import type { Dealer } from "@leeway/contract/dealers";
 import { type ReactElement, useMemo } from "react";
 import { useStore } from "zustand";
-import { useMapTheme } from "@/components/map/use-map-theme";
-import { useServices, useStores } from "@/composition/app-context";
+import { useStores } from "@/composition/app-context";
 import { useColors } from "@/design-system";
 import { getBoundsAroundPoints } from "@/domain/map/bounds";
 import type { CameraRequest, MapMarker } from "@/domain/ports/map-view";
 import { t } from "@/i18n";
 import type { Origin } from "@/screens/location/use-origin";
+import { ThemedMap } from "@/screens/map/themed-map";
 
 const FRAMED_DEALER_COUNT = 5;
 const HARBOUR_ZOOM = 12;
@@ -39,7 +39,6 @@ export function NearbyDealerMap<T extends Dealer>({
   dealers,
   onOpen,
 }: NearbyDealerMapProps<T>): ReactElement {
-  const { MapView } = useServices();
   const { foreground } = useColors();
   // The selected marker is drawn on top, so the origin does not cover the nearest dealer.
   const markers = useDealerMarkers(dealers).map((marker, index) => ({ ...marker, isSelected: index === 0 }));
@@ -63,9 +62,7 @@ export function NearbyDealerMap<T extends Dealer>({
   }
 
   return (
-    <MapView
-      theme={useMapTheme()}
-      unavailableMessage={t("map.unavailable")}
+    <ThemedMap
       camera={camera}
       padding={FRAME_PADDING}
       ownPosition={isPosition ? { ...originMark, headingDeg: null } : null}
@@ -78,18 +75,9 @@ export function NearbyDealerMap<T extends Dealer>({
 }
 
 export function SingleDealerMap({ dealer }: { dealer: Dealer }): ReactElement {
-  const { MapView } = useServices();
   const camera = useMemo<CameraRequest>(
     () => ({ kind: "center", center: dealer, zoom: HARBOUR_ZOOM }),
     [dealer],
   );
-  return (
-    <MapView
-      theme={useMapTheme()}
-      unavailableMessage={t("map.unavailable")}
-      camera={camera}
-      markers={useDealerMarkers([dealer])}
-      isInteractive={false}
-    />
-  );
+  return <ThemedMap camera={camera} markers={useDealerMarkers([dealer])} isInteractive={false} />;
 }

@@ -7,8 +7,7 @@ import {
   buildWaypointMarkers,
   getEntryMarkerId,
 } from "@/components/map/map-view-model";
-import { useMapTheme } from "@/components/map/use-map-theme";
-import { useServices, useStores } from "@/composition/app-context";
+import { useStores } from "@/composition/app-context";
 import { useColors } from "@/design-system";
 import { getRingCamera } from "@/domain/map/cameras";
 import type { ClusterEntry } from "@/domain/map/clustering";
@@ -17,6 +16,7 @@ import { moveWaypoint } from "@/domain/trips/trip-plan";
 import { t } from "@/i18n";
 import { useTrueHeadingDeg } from "@/screens/compass/use-heading";
 import { usePosition } from "@/screens/location/use-position";
+import { ThemedMap } from "@/screens/map/themed-map";
 import type { MapCamera } from "@/screens/map/use-map-camera";
 import { usePlanEditor } from "@/screens/map/use-plan-editor";
 import { useRangeRing } from "@/screens/map/use-range-ring";
@@ -58,9 +58,7 @@ export function MapCanvas({
   onPoiPress,
   onWaypointPress,
 }: MapCanvasProps): ReactElement {
-  const { MapView } = useServices();
   const { planner } = useStores();
-  const theme = useMapTheme();
   const colors = useColors();
   const { position } = usePosition();
   const headingDeg = useTrueHeadingDeg(position);
@@ -84,11 +82,9 @@ export function MapCanvas({
   }
 
   return (
-    <MapView
-      theme={theme}
+    <ThemedMap
       camera={target.kind === "ownPosition" ? target.fallback : target}
       padding={padding}
-      unavailableMessage={t("map.unavailable")}
       ownPosition={
         position && {
           coordinate: position,

@@ -1,12 +1,12 @@
 import { POI_KINDS } from "@leeway/contract/pois";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
+import { DataCredit } from "@/components/common/data-credit";
 import { Sheet } from "@/components/common/sheet";
 import { POI_APPEARANCE } from "@/components/map/poi-appearance";
 import { useStores } from "@/composition/app-context";
-import { AppText, ChoiceTabs, ListGroup, ListRow, SectionLabel, SwitchRow } from "@/design-system";
+import { ChoiceTabs, ListGroup, ListRow, SectionLabel, SwitchRow } from "@/design-system";
 import { t } from "@/i18n";
 import { BackgroundTrackingSwitch } from "@/screens/outings/background-tracking-switch";
 
@@ -54,11 +54,7 @@ export function MapOptionsSheet({ onClose }: { onClose(): void }): ReactElement 
         ))}
         <ListRow icon="format-list-bulleted" title={t("map.layers.dealerList")} onPress={openDealers} />
       </ListGroup>
-      <AppText variant="caption" style={styles.credit}>
-        {t("map.layers.credit")}
-      </AppText>
+      <DataCredit text={t("map.layers.credit")} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ credit: { textAlign: "center" } });

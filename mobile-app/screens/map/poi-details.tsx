@@ -2,11 +2,12 @@ import type { Poi } from "@leeway/contract/pois";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { DataCredit } from "@/components/common/data-credit";
 import { useFormatter } from "@/components/common/formatter-context";
 import { POI_APPEARANCE } from "@/components/map/poi-appearance";
 import { useStores } from "@/composition/app-context";
 import { useLinkOpener } from "@/composition/use-link-opener";
-import { ActionButton, AppText, ListGroup, ListRow, Pill, SPACE } from "@/design-system";
+import { ActionButton, ListGroup, ListRow, Pill, SPACE } from "@/design-system";
 import { getDistanceKm } from "@/domain/geo/geodesy";
 import { t } from "@/i18n";
 import { DealerDetailsRow } from "@/screens/map/dealer-details-row";
@@ -61,16 +62,11 @@ export function PoiDetails({ poi, onLeave }: { poi: Poi; onLeave(): void }): Rea
         {kind === "dealer" && <DealerDetailsRow poi={poi} onLeave={onLeave} />}
       </ListGroup>
       <ActionButton label={t("map.poi.addToTrip")} icon="add-location-alt" onPress={addToTrip} />
-      {kind !== "dealer" && (
-        <AppText variant="caption" style={styles.credit}>
-          {t("map.poi.credit")}
-        </AppText>
-      )}
+      {kind !== "dealer" && <DataCredit text={t("map.poi.credit")} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   pills: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
-  credit: { textAlign: "center" },
 });

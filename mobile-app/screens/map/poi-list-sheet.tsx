@@ -1,11 +1,11 @@
 import type { Coordinate } from "@leeway/contract/fields";
 import type { Poi } from "@leeway/contract/pois";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { DataCredit } from "@/components/common/data-credit";
 import { useFormatter } from "@/components/common/formatter-context";
 import { Sheet } from "@/components/common/sheet";
 import { POI_APPEARANCE } from "@/components/map/poi-appearance";
-import { ActionButton, AppText, ListGroup, ListRow, Notice, SectionLabel, Skeleton } from "@/design-system";
+import { ActionButton, ListGroup, ListRow, Notice, SectionLabel, Skeleton } from "@/design-system";
 import { getDistanceKm } from "@/domain/geo/geodesy";
 import { t } from "@/i18n";
 import { PoiDetails } from "@/screens/map/poi-details";
@@ -58,9 +58,7 @@ function PoiList({ pois, center, onSelect }: PoiListProps): ReactElement {
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
-      <AppText variant="caption" style={styles.credit}>
-        {t("map.layers.credit")}
-      </AppText>
+      <DataCredit text={t("map.layers.credit")} />
     </>
   );
 }
@@ -82,5 +80,3 @@ export function PoiListSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ credit: { textAlign: "center" } });

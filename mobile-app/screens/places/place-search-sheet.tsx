@@ -2,10 +2,11 @@ import type { Place } from "@leeway/contract/places";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { DataCredit } from "@/components/common/data-credit";
 import { Sheet } from "@/components/common/sheet";
 import { PlaceRow } from "@/components/places/place-row";
 import { useStores } from "@/composition/app-context";
-import { AppText, FieldMessage, ListGroup, SearchField, SectionLabel, SPACE } from "@/design-system";
+import { FieldMessage, ListGroup, SearchField, SectionLabel, SPACE } from "@/design-system";
 import { t } from "@/i18n";
 import { PlaceResults } from "@/screens/places/place-results";
 
@@ -56,9 +57,7 @@ export function PlaceSearchSheet({ onSelect, onClose, children }: PlaceSearchShe
           <PlaceResults query={query} onSelect={selectPlace} />
         )}
       </View>
-      <AppText variant="caption" style={styles.credit}>
-        {t("places.credit")}
-      </AppText>
+      <DataCredit text={t("places.credit")} />
     </Sheet>
   );
 }
@@ -66,5 +65,4 @@ export function PlaceSearchSheet({ onSelect, onClose, children }: PlaceSearchShe
 const styles = StyleSheet.create({
   // Three rows, so that the field does not move while results come and go.
   results: { minHeight: 194, gap: SPACE.gap },
-  credit: { textAlign: "center" },
 });

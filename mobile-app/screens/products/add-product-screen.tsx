@@ -1,7 +1,7 @@
 import { CATALOG } from "@leeway/contract/catalog";
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
-import { ConfirmationSheet } from "@/components/common/confirmation-sheet";
+import { DiscardTextSheet } from "@/components/common/discard-text-sheet";
 import { StackPage } from "@/components/common/page";
 import { useSnackbar } from "@/design-system";
 import { t } from "@/i18n";
@@ -27,13 +27,9 @@ export function AddProductScreen(): ReactElement {
     <StackPage title={t("products.addTitle")} footer={submitButton}>
       {fields}
       {leaveAction && (
-        <ConfirmationSheet
-          title={t("common.discardText.title")}
+        <DiscardTextSheet
           message={t("products.discardMessage")}
-          confirmLabel={t("common.discardText.discard")}
-          cancelLabel={t("common.discardText.keep")}
-          isDestructive
-          onConfirm={() => navigation.dispatch(leaveAction)}
+          onDiscard={() => navigation.dispatch(leaveAction)}
           onClose={() => setLeaveAction(null)}
         />
       )}

@@ -21,7 +21,7 @@ interface ProductForm {
   hasTypedText: boolean;
 }
 
-/** The form in two parts, because a screen pins the button to its footer and a sheet does not. */
+/** The form in two parts, because a screen or sheet pins the button to its footer. */
 export function useProductForm(
   models: readonly CatalogModel[],
   onAdded: (product: Product) => void,

@@ -2,16 +2,13 @@ import type { Coordinate } from "@leeway/contract/fields";
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { buildTripLine } from "@/components/map/map-view-model";
-import { useMapTheme } from "@/components/map/use-map-theme";
-import { useServices } from "@/composition/app-context";
 import { RADIUS, useColors } from "@/design-system";
 import { getPathCamera } from "@/domain/map/cameras";
 import type { MapMarker } from "@/domain/ports/map-view";
 import { t } from "@/i18n";
+import { ThemedMap } from "@/screens/map/themed-map";
 
 export function TripPreview({ waypoints }: { waypoints: readonly Coordinate[] }): ReactElement {
-  const { MapView } = useServices();
-  const theme = useMapTheme();
   const colors = useColors();
   const camera = useMemo(() => getPathCamera(waypoints), [waypoints]);
   const markers = [...new Set([waypoints.length, 1])].flatMap((number): MapMarker[] => {
@@ -32,11 +29,9 @@ export function TripPreview({ waypoints }: { waypoints: readonly Coordinate[] })
   });
   return (
     <View aria-hidden style={styles.frame}>
-      <MapView
-        theme={theme}
+      <ThemedMap
         camera={camera}
         isInteractive={false}
-        unavailableMessage={t("map.unavailable")}
         lines={[buildTripLine(waypoints, colors)]}
         markers={markers}
       />
