@@ -1,6 +1,7 @@
 import { getDistanceKm } from "../geo/geodesy";
 import { createLocalDistanceKm } from "../track/local-distance";
 import type { TrackPoint } from "../track/track";
+import { KM_PER_DEGREE } from "../units/conversions";
 
 /** Two passes this close together are taken to be joined by water. */
 const JUNCTION_RADIUS_KM = 0.05;
@@ -51,8 +52,10 @@ export function appendNode(
   const getOffsetKm = createLocalDistanceKm(point);
   // A fast boat or sparse positions leave longer legs, which must not step over a junction.
   const radiusKm = point.isAfterGap ? JUNCTION_RADIUS_KM : Math.max(JUNCTION_RADIUS_KM, 0.6 * legKm);
+  const radiusDeg = radiusKm / KM_PER_DEGREE;
   nodes.forEach((node, index) => {
-    if (node === previous || node.startDistanceKm >= added.startDistanceKm) return;
+    // The latitude alone excludes most nodes, at a fraction of the cost of a distance.
+    if (node === previous || Math.abs(node.point.lat - point.lat) > radiusDeg) return;
     const offsetKm = getOffsetKm(node.point);
     if (offsetKm > radiusKm || node.startDistanceKm + offsetKm >= added.startDistanceKm) return;
     added.parentIndex = index;

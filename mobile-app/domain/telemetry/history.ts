@@ -21,9 +21,10 @@ export function appendHistory(
 ): readonly HistoryPoint[] {
   const latest = history.at(-1);
   if (latest && Math.abs(timeMs - latest.timeMs) < HISTORY_INTERVAL_MS) return history;
-  const points = history.filter(
-    (point) => point.timeMs < timeMs && timeMs - point.timeMs <= HISTORY_DURATION_MS,
-  );
+  const startIndex = history.findIndex((point) => timeMs - point.timeMs <= HISTORY_DURATION_MS);
+  // Points lie in the future after the clock is set back.
+  const endIndex = history.findLastIndex((point) => point.timeMs < timeMs) + 1;
+  const points = startIndex < 0 ? [] : history.slice(startIndex, endIndex);
   points.push({ timeMs, socPct, powerKW, speedKmh });
   return points;
 }
