@@ -126,7 +126,7 @@ describe("Delete account", () => {
 
     await press("Delete my account");
 
-    expect(screen.getByText("Deletion not confirmed")).toBeOnTheScreen();
+    expect(screen.getByText("Deletion did not finish")).toBeOnTheScreen();
     expect(stores.session.getState()).toMatchObject({ status: "signedIn", email: OWNER_EMAIL });
   });
 });

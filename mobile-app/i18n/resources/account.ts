@@ -78,7 +78,7 @@ export const account = {
     confirmationWord: "DELETE",
     confirmationLabel: "Type “DELETE” to confirm",
     submit: "Delete my account",
-    failed: "Deletion not confirmed",
+    failed: "Deletion did not finish",
     done: { title: "Account deleted", detail: "You are welcome back any time." },
   },
 } as const;
