@@ -26,7 +26,7 @@ async function openLearn(server = createContentServer()) {
   return phone;
 }
 
-async function pressAndSettle(name: string) {
+async function pressAndWaitForRequests(name: string) {
   await press(name);
   await waitForRequests();
 }
@@ -50,9 +50,9 @@ async function openArticle(bodyMarkdown: string, anchor?: string) {
 describe("downloads", () => {
   async function openDownloadOffline() {
     const phone = await openLearn();
-    await pressAndSettle("Download Get more range from every charge");
+    await pressAndWaitForRequests("Download Get more range from every charge");
     await reopenLearn(phone, { isOnline: false });
-    await pressAndSettle("Get more range from every charge");
+    await pressAndWaitForRequests("Get more range from every charge");
   }
 
   it("shows a downloaded article's text after an offline restart", async () => {
@@ -93,17 +93,17 @@ describe("downloads", () => {
   it("saves every article with Download all", async () => {
     await openLearn();
 
-    await pressAndSettle("Download all");
+    await pressAndWaitForRequests("Download all");
 
     expect(screen.getByText("You can read everything without a signal.")).toBeOnTheScreen();
   });
 
   it("removes a download after a confirmation", async () => {
     await openLearn();
-    await pressAndSettle("Download Operation");
+    await pressAndWaitForRequests("Download Operation");
 
     await press("Remove download of Operation");
-    await pressAndSettle("Remove");
+    await pressAndWaitForRequests("Remove");
 
     expect(screen.getByRole("button", { name: "Operation" })).toHaveTextContent(/Not downloaded/);
   });
@@ -111,12 +111,12 @@ describe("downloads", () => {
   it("shows the new text after an update in the reader", async () => {
     const server = createContentServer();
     const phone = await openLearn(server);
-    await pressAndSettle("Download Operation");
+    await pressAndWaitForRequests("Download Operation");
     server.publishUpdate("operation", { bodyMarkdown: "New advice." });
     await reopenLearn(phone, { isOnline: true });
-    await pressAndSettle("Operation");
+    await pressAndWaitForRequests("Operation");
 
-    await pressAndSettle("Update");
+    await pressAndWaitForRequests("Update");
 
     expect(screen.getByText("New advice.")).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe("downloads", () => {
     const { device } = await openLearn();
     device.setDiskFull(true);
 
-    await pressAndSettle("Download Operation");
+    await pressAndWaitForRequests("Download Operation");
 
     expect(screen.getByText(/Free some space on your phone/)).toBeOnTheScreen();
   });
@@ -134,7 +134,7 @@ describe("downloads", () => {
 describe("search", () => {
   it("finds the text of a downloaded article offline", async () => {
     const phone = await openLearn();
-    await pressAndSettle("Download Operation");
+    await pressAndWaitForRequests("Download Operation");
     await reopenLearn(phone, { isOnline: false });
 
     await typeText(SEARCH_LABEL, "b12");
@@ -192,7 +192,7 @@ describe("the reader", () => {
   it("opens a link to another article", async () => {
     await openArticle("Read about [range](article:more-range).");
 
-    await pressAndSettle("range");
+    await pressAndWaitForRequests("range");
 
     expect(screen.getByRole("heading", { name: "Get more range from every charge" })).toBeOnTheScreen();
   });
@@ -233,7 +233,7 @@ describe("the reader", () => {
     await navigate("Article", { articleId: "rowing" });
     await waitForRequests();
 
-    await pressAndSettle("Open Learn");
+    await pressAndWaitForRequests("Open Learn");
 
     expect(screen.getByLabelText(SEARCH_LABEL)).toBeOnTheScreen();
   });

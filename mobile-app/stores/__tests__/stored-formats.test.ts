@@ -35,11 +35,14 @@ describe.each([["format 1", format1]])(
       });
     });
 
-    it("has its settings", () => {
+    it("has its account settings", () => {
       expect(phone.stores.account.getState()).toMatchObject({
         units: "nautical",
         preferredDealer: { id: "D-1" },
       });
+    });
+
+    it("has its theme", () => {
       expect(phone.stores.theme.getState().isNight).toBe(true);
     });
 
@@ -55,12 +58,15 @@ describe.each([["format 1", format1]])(
       expect(phone.stores.alarms.getState().active).toMatchObject([{ code: "B12" }]);
     });
 
-    it("has its trips and the unsaved plan", () => {
+    it("has its trips", () => {
       expect(
         listValues(phone.stores.trips)
           .map(({ name }) => name)
           .sort(),
       ).toEqual(["Mainau bay", "Saved offline"]);
+    });
+
+    it("has its unsaved plan", () => {
       expect(phone.stores.planner.getState().plan.waypoints).toHaveLength(1);
     });
 
@@ -70,19 +76,26 @@ describe.each([["format 1", format1]])(
       ]);
     });
 
-    it("has its checklist, the run in progress and the completed run", () => {
-      const { checklists, activeChecklistRuns, checklistHistory } = phone.stores;
-
-      expect(listValues(checklists)).toMatchObject([{ title: "Trailer" }]);
-      expect(listValues(activeChecklistRuns)[0].checkedItemIds).toHaveLength(1);
-      expect(listValues(checklistHistory)[0].checkedItemIds).toHaveLength(2);
+    it("has its checklist", () => {
+      expect(listValues(phone.stores.checklists)).toMatchObject([{ title: "Trailer" }]);
     });
 
-    it("has its logbook and the outing in progress", () => {
-      const { logbook, recording } = phone.stores;
+    it("has its checklist run in progress", () => {
+      expect(listValues(phone.stores.activeChecklistRuns)[0].checkedItemIds).toHaveLength(1);
+    });
+
+    it("has its completed checklist run", () => {
+      expect(listValues(phone.stores.checklistHistory)[0].checkedItemIds).toHaveLength(2);
+    });
+
+    it("has its logbook", () => {
+      const { logbook } = phone.stores;
 
       expect([...listValues(logbook), ...listValues(logbook.overflow)]).toHaveLength(2);
-      expect(recording.getState().outing.summary.returnPoint.coordinate).toMatchObject({
+    });
+
+    it("has its outing in progress", () => {
+      expect(phone.stores.recording.getState().outing.summary.returnPoint.coordinate).toMatchObject({
         lat: expect.closeTo(47.69, 2),
       });
     });
@@ -91,8 +104,11 @@ describe.each([["format 1", format1]])(
       expect(phone.stores.content.saved.getState().articles).toMatchObject([{ id: "pairing" }]);
     });
 
-    it("has its firmware job and image", () => {
+    it("has its firmware job", () => {
       expect(listValues(phone.stores.firmwareJobs)).toMatchObject([{ toVer: "2.4.0", state: "failed" }]);
+    });
+
+    it("has its firmware image", () => {
       expect(phone.stores.firmwareImages.getState()).toHaveLength(1);
     });
   },
