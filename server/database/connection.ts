@@ -17,6 +17,6 @@ export function connectDatabase(connectionString: string, clientTimeoutMs?: numb
   const ignoreError = (): void => {};
   pool.on("error", ignoreError);
   pool.on("connect", (client) => client.on("error", ignoreError));
-  if (clientTimeoutMs) enforceClientTimeout(pool, clientTimeoutMs);
+  if (clientTimeoutMs) void enforceClientTimeout(pool, clientTimeoutMs);
   return drizzle(pool);
 }

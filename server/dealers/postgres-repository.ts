@@ -22,13 +22,11 @@ export function createPostgresDealerRepository(database: Database): DealerReposi
     SELECT_NEAREST_DEALERS,
   );
 
-  const selectInBox = prepareBoxQuery<Dealer>(database, "dealers", COLUMNS);
-
   return {
     ...createPostgresImportTarget(database, [
       { table: dealers, idColumn: dealers.id, buildRows: (dealer) => dealer },
     ]),
     listNearest: (origin, limit) => selectNearest(formatUnitVector(origin), limit),
-    listInBox: selectInBox,
+    listInBox: prepareBoxQuery<Dealer>(database, "dealers", COLUMNS),
   };
 }

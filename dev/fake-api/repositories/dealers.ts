@@ -1,6 +1,7 @@
 import type { Dealer } from "@leeway/contract/dealers";
 import type { DealerRepository } from "@leeway/server/dealers/repository";
 import { getGreatCircleDistanceKm, sortByDistance } from "@leeway/server/geo/sphere";
+import { roundTo } from "@/domain/statistics";
 import { createImportedTable } from "./imported-table";
 
 export function createMemoryDealerRepository(): DealerRepository {
@@ -13,7 +14,7 @@ export function createMemoryDealerRepository(): DealerRepository {
         .slice(0, limit)
         .map((dealer) => ({
           ...dealer,
-          distanceKm: Math.round(1000 * getGreatCircleDistanceKm(origin, dealer)) / 1000,
+          distanceKm: roundTo(getGreatCircleDistanceKm(origin, dealer), 3),
         })),
   };
 }

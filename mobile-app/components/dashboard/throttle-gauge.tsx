@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CircularProgress } from "react-native-circular-progress";
 import { useFormatter } from "@/components/common/formatter-context";
-import { AppText, MetricValue, SPACE, Surface, useColors } from "@/design-system";
+import { AppText, MAX_LABEL_FONT_SCALE, MetricValue, SPACE, Surface, useColors } from "@/design-system";
 import { t } from "@/i18n";
 
 const DIAMETER = 116;
@@ -22,7 +22,7 @@ export function ThrottleGauge({
   const label = t("dashboard.gauges.throttle");
   return (
     <Surface accessible aria-label={`${label}, ${value} ${unit}`.trim()} style={styles.card}>
-      <AppText variant="label" maxFontSizeMultiplier={1.6}>
+      <AppText variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </AppText>
       <View style={styles.dial}>

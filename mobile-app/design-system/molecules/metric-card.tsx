@@ -15,7 +15,7 @@ interface MetricCardProps extends Omit<MetricValueProps, "color" | "maxWidth"> {
 }
 
 /** Cards stand two in a row, where a larger label would break mid-word. */
-const MAX_LABEL_FONT_SCALE = 1.6;
+export const MAX_LABEL_FONT_SCALE = 1.6;
 
 export function MetricCard({
   label,
